@@ -1,0 +1,114 @@
+rules_version = '2';
+
+// A path with no rule is closed to every client: loginCodes, passengerSecrets, pushTokens and media.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getCallerAccount() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    // A self-registered user has no account document, and a disabled user's token stays valid for an hour.
+    function isActive() {
+      return request.auth != null && getCallerAccount().status == 'active';
+    }
+
+    function isAccountOwner(userId) {
+      return request.auth != null && request.auth.uid == userId && isActive();
+    }
+
+    function hasRole(role) {
+      return isActive() && role in request.auth.token.get('roles', []) && role in getCallerAccount().roles;
+    }
+
+    function isStaff() {
+      return hasRole('staff') && request.auth.token.firebase.sign_in_provider == 'password';
+    }
+
+    function canReadAccount(userId) {
+      return isAccountOwner(userId) || isStaff();
+    }
+
+    function hasOnlyChanged(fieldNames) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
+    }
+
+    function isReadReceipt() {
+      return hasOnlyChanged(['readAt']) && resource.data.readAt == null && request.resource.data.readAt == request.time;
+    }
+
+    function hasValidSettings(account) {
+      return account.biometricLock is bool
+        && account.notifPrefs.keys().hasOnly(['flight', 'statement', 'offer'])
+        && account.notifPrefs.flight is bool
+        && account.notifPrefs.statement is bool
+        && account.notifPrefs.offer is bool;
+    }
+
+    function isValidClientMessage(message, userId) {
+      return message.keys().hasOnly(['channelId', 'authorId', 'body', 'sentAt', 'readAt'])
+        && message.channelId == userId
+        && message.authorId == userId
+        && message.body is string
+        && message.body.size() <= 4000
+        && message.sentAt == request.time
+        && message.readAt == null;
+    }
+
+    match /users/{userId} {
+      allow read: if canReadAccount(userId);
+      allow update: if isAccountOwner(userId)
+        && hasOnlyChanged(['notifPrefs', 'biometricLock'])
+        && hasValidSettings(request.resource.data);
+
+      match /{collectionName}/{recordId} {
+        allow read: if canReadAccount(userId) && collectionName in [
+          'flightRequests', 'quotes', 'flights', 'passengers', 'documents', 'jetCards', 'cardUsage', 'payments',
+          'aircraft', 'maintenanceWindows', 'aircraftBookings', 'statements', 'preferenceSheets', 'messages',
+          'notifications'
+        ];
+      }
+
+      match /statements/{statementId}/lines/{lineId} {
+        allow read: if canReadAccount(userId);
+      }
+
+      match /messages/{messageId} {
+        allow create: if isAccountOwner(userId) && isValidClientMessage(request.resource.data, userId);
+        allow update: if isAccountOwner(userId) && resource.data.authorId != userId && isReadReceipt();
+      }
+
+      match /notifications/{notificationId} {
+        allow update: if isAccountOwner(userId) && isReadReceipt();
+      }
+    }
+
+    match /emptyLegs/{emptyLegId} {
+      allow read: if hasRole('member') || isStaff();
+    }
+
+    match /cardPlans/{planId} {
+      allow read: if hasRole('member') || isStaff();
+    }
+
+    match /auditEvents/{eventId} {
+      allow read: if isStaff();
+    }
+
+    // Collection-group queries, which staff use to list records across accounts.
+    match /{path=**}/flightRequests/{recordId} {
+      allow read: if isStaff();
+    }
+
+    match /{path=**}/flights/{recordId} {
+      allow read: if isStaff();
+    }
+
+    match /{path=**}/aircraft/{recordId} {
+      allow read: if isStaff();
+    }
+
+    match /{path=**}/payments/{recordId} {
+      allow read: if isStaff();
+    }
+  }
+}

@@ -1,0 +1,42 @@
+import { formatClockTime } from './dateFormat.js';
+import { formatMinutes } from './duration.js';
+import { getTripType } from './leg.js';
+import { countDaysBetween } from './localTime.js';
+
+/** "9:30 AM EST". A leg that has not reached the server has no zone label, and reads "9:30 AM Teterboro time". */
+export function formatDepartureTime(leg) {
+  return `${formatClockTime(leg.departLocalTime)} ${leg.departZoneLabel ?? `${leg.from.city} time`}`;
+}
+
+/** "11:35 AM MST", followed by "+1" or "−1" when the arrival is on another calendar day. */
+export function formatArrivalTime(leg) {
+  const dayOffset = countDaysBetween(leg.departLocalTime, leg.arriveLocalTime);
+  const time = `${formatClockTime(leg.arriveLocalTime)} ${leg.arriveZoneLabel}`;
+  return dayOffset === 0 ? time : `${time} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+}
+
+export function formatTimeDifference({ to, timeDifferenceMinutes }) {
+  if (timeDifferenceMinutes === 0) {
+    return 'No time change';
+  }
+  const direction = timeDifferenceMinutes > 0 ? 'ahead' : 'behind';
+  return `${to.city} is ${formatMinutes(Math.abs(timeDifferenceMinutes))} ${direction}`;
+}
+
+/** "TEB → ASE", "TEB ⇄ ASE" or "TEB → ASE → VNY". A comma marks a leg that starts at another airport. */
+export function formatRoute(legs) {
+  if (getTripType(legs) === 'roundTrip') {
+    return `${legs[0].from.code} ⇄ ${legs[0].to.code}`;
+  }
+  const segments = legs.map((leg, legIndex) => {
+    const isConnected = legIndex === 0 || legs[legIndex - 1].toIdent === leg.fromIdent;
+    return `${isConnected ? '' : `, ${leg.from.code}`} → ${leg.to.code}`;
+  });
+  return legs[0].from.code + segments.join('');
+}
+
+/** Names a trip by the cities that it visits, without the return to its origin. */
+export function formatDestinations(legs) {
+  const cities = legs.filter((leg) => leg.toIdent !== legs[0].fromIdent).map((leg) => leg.to.city);
+  return [...new Set(cities)].join(', ');
+}

@@ -1,0 +1,29 @@
+const numberFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 });
+
+export function formatNumber(value) {
+  return numberFormat.format(value);
+}
+
+/** `formatCount(3, 'passenger')` is "3 passengers". */
+export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Joins the truthy `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+function splitWords(fullName) {
+  return fullName.trim().split(/\s+/);
+}
+
+export function getGivenName(fullName) {
+  return splitWords(fullName)[0];
+}
+
+/** Returns the first letters of the first and last words of `fullName`. */
+export function formatMonogram(fullName) {
+  const letters = splitWords(fullName).map((word) => Array.from(word)[0]);
+  return (letters.length > 1 ? [letters[0], letters.at(-1)] : letters).join('').toUpperCase();
+}

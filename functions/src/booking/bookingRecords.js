@@ -1,0 +1,36 @@
+import { canChangeRequestStatus } from '@aurelane/domain/requestStatus';
+
+import { createRefusal } from '../core/errors.js';
+import { getUserCollection } from '../core/records.js';
+
+export function requireRequest(transaction, userId, requestId) {
+  return transaction.requireRecord(transaction.getReference(userId, 'flightRequests', requestId));
+}
+
+export function updateRequest(transaction, request, fields) {
+  transaction.updateRecord(transaction.getReference(request.userId, 'flightRequests', request.id), fields);
+}
+
+export function assertRequestTransition(request, nextStatus) {
+  if (!canChangeRequestStatus(request, nextStatus)) {
+    throw createRefusal(
+      'request-status-changed',
+      `Request ${request.id} cannot change from status ${request.status} to ${nextStatus}`,
+    );
+  }
+}
+
+export async function requireQuoteAndRequest(transaction, userId, quoteId) {
+  const quote = await transaction.requireRecord(transaction.getReference(userId, 'quotes', quoteId));
+  return { quote, request: await requireRequest(transaction, userId, quote.requestId) };
+}
+
+export function updateQuote(transaction, quote, fields) {
+  transaction.updateRecord(transaction.getReference(quote.userId, 'quotes', quote.id), fields);
+}
+
+/** Returns the request's quotes whose stored status is "offered", including those past `expiresAt`. */
+export function fetchOfferedQuotes(transaction, request) {
+  const quotes = getUserCollection(transaction.firestore, request.userId, 'quotes');
+  return transaction.fetchRecords(quotes.where('requestId', '==', request.id).where('status', '==', 'offered'));
+}

@@ -1,0 +1,30 @@
+import { isDepartureTooSoon } from '@aurelane/domain/flightRequest';
+import { getQuoteStatus } from '@aurelane/domain/quote';
+
+import { assertRequestTransition, requireQuoteAndRequest, updateQuote, updateRequest } from './bookingRecords.js';
+import { createRefusal } from '../core/errors.js';
+import { runTransaction } from '../core/transaction.js';
+
+/** Returns the request to the staff queue, so that operations prices a quote again after it expired or closed. */
+export async function requestQuoteRenewal({ firestore, getCurrentTime }, caller, { quoteId }) {
+  await runTransaction(firestore, async (transaction) => {
+    const { quote, request } = await requireQuoteAndRequest(transaction, caller.userId, quoteId);
+    const currentTime = getCurrentTime();
+    if (quote.renewalRequestedAt !== null) {
+      return;
+    }
+    assertRequestTransition(request, 'quoted');
+    if (getQuoteStatus(quote, currentTime) === 'offered') {
+      throw createRefusal('quote-still-open', `Quote ${quoteId} is offered until ${quote.expiresAt}`);
+    }
+    if (isDepartureTooSoon(request.departAt, currentTime)) {
+      throw createRefusal('departure-too-soon', `Request ${request.id} has departAt ${request.departAt}`);
+    }
+
+    updateQuote(transaction, quote, { renewalRequestedAt: currentTime });
+    updateRequest(transaction, request, {
+      status: request.quotesExpireAt > currentTime ? 'quoted' : 'submitted',
+      staffActionRequestedAt: request.staffActionRequestedAt ?? currentTime,
+    });
+  });
+}

@@ -1,0 +1,48 @@
+import { decodeSnapshot, encodeFields } from '@aurelane/domain/storedRecord';
+
+import { createRefusal } from './errors.js';
+import { getUserCollection } from './records.js';
+
+function createRecordTransaction(firestore, firestoreTransaction, pendingWrites) {
+  const fetchRecord = async (reference) => decodeSnapshot(await firestoreTransaction.get(reference));
+
+  return {
+    firestore,
+    getReference: (userId, collectionName, recordId) =>
+      getUserCollection(firestore, userId, collectionName).doc(recordId),
+    fetchRecord,
+    fetchRecords: async (query) => (await firestoreTransaction.get(query)).docs.map(decodeSnapshot),
+    async requireRecord(reference) {
+      const record = await fetchRecord(reference);
+      if (!record) {
+        throw createRefusal('not-found', `Record ${reference.path} does not exist`);
+      }
+      return record;
+    },
+    setRecord(reference, fields) {
+      pendingWrites.push(() => firestoreTransaction.set(reference, encodeFields(fields)));
+    },
+    updateRecord(reference, fields) {
+      pendingWrites.push(() => firestoreTransaction.update(reference, encodeFields(fields)));
+    },
+    deleteRecord(reference) {
+      pendingWrites.push(() => firestoreTransaction.delete(reference));
+    },
+  };
+}
+
+/**
+ * Runs `callback` in a Firestore transaction that reads and writes plain records.
+ *
+ * Firestore rejects a read after a write, so writes are buffered until `callback` returns. That lets steps from
+ * several features share one transaction, but a read never sees a buffered write. `callback` may run more than once,
+ * and must have no other side effect.
+ */
+export function runTransaction(firestore, callback) {
+  return firestore.runTransaction(async (firestoreTransaction) => {
+    const pendingWrites = [];
+    const result = await callback(createRecordTransaction(firestore, firestoreTransaction, pendingWrites));
+    pendingWrites.forEach((applyWrite) => applyWrite());
+    return result;
+  });
+}
