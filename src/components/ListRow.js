@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+import { layout, spacing } from '../styles/tokens';
+
+/**
+ * A title and subtitle between optional leading and trailing elements. `badge` moves below the text when the row is
+ * too narrow for both. A pressable row with no `badge` or `trailing` shows a chevron.
+ */
+export default function ListRow({ title, subtitle, icon, tone, leading, badge, trailing, onPress, style, ...props }) {
+  const Container = onPress ? Touchable : View;
+  const pressProps = onPress && { onPress: () => onPress(), shouldScale: false };
+  const hasChevron = onPress && !badge && trailing === undefined;
+  return (
+    <Container style={[styles.row, style]} {...pressProps} {...props}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="label" numberOfLines={3}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
+        </View>
+        {badge}
+      </View>
+      {hasChevron ? <Icon name="chevron-forward" tone="subdued" size={18} /> : trailing}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...layout.row, minHeight: 56, paddingVertical: spacing.sm },
+  content: { ...layout.wrappingSpreadRow, flex: 1, columnGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+});

@@ -1,0 +1,40 @@
+import { formatMinutes } from '@aurelane/domain/duration';
+import { formatArrivalTime, formatDepartureTime } from '@aurelane/domain/legFormat';
+import { View } from 'react-native';
+
+import AppText from './AppText';
+import RouteArc from './RouteArc';
+import { layout } from '../styles/tokens';
+
+function Endpoint({ city, time, align }) {
+  return (
+    <View style={layout.fill}>
+      <AppText variant="caption" align={align} numberOfLines={1}>
+        {city}
+      </AppText>
+      {time && (
+        <AppText variant="label" align={align}>
+          {time}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** A scheduled leg: both airport codes around the arc, with their cities and local times. */
+export default function RouteSummary({ leg, isCompact = false }) {
+  const codeVariant = isCompact ? 'title' : 'display';
+  return (
+    <View style={layout.tightStack}>
+      <View style={layout.row}>
+        <AppText variant={codeVariant}>{leg.from.code}</AppText>
+        <RouteArc caption={formatMinutes(leg.actualMinutes ?? leg.flightMinutes)} style={layout.fill} />
+        <AppText variant={codeVariant}>{leg.to.code}</AppText>
+      </View>
+      <View style={layout.columns}>
+        <Endpoint city={leg.from.city} time={!isCompact && formatDepartureTime(leg)} />
+        <Endpoint city={leg.to.city} time={!isCompact && formatArrivalTime(leg)} align="right" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+
+import SearchField from './SearchField';
+import Sheet from './Sheet';
+
+// A portal delivers new props one render late, which drops keystrokes from an input controlled outside it.
+function SheetSearchField({ label, onChangeQuery }) {
+  const [text, setText] = useState('');
+  function changeText(nextText) {
+    setText(nextText);
+    onChangeQuery(nextText);
+  }
+  return (
+    <SearchField label={label} value={text} onChangeText={changeText} autoFocus InputComponent={BottomSheetTextInput} />
+  );
+}
+
+/** A full-height sheet with a search field above its results. */
+export default function SearchSheet({ searchLabel, onChangeQuery, ...sheetProps }) {
+  return (
+    <Sheet
+      isFullHeight
+      pinnedContent={<SheetSearchField label={searchLabel} onChangeQuery={onChangeQuery} />}
+      {...sheetProps}
+    />
+  );
+}

@@ -1,0 +1,18 @@
+import { View } from 'react-native';
+
+import AppText from './AppText';
+import { layout } from '../styles/tokens';
+
+/** A label with its value at the opposite edge. */
+export default function ValueRow({ label, value, tone, variant = 'label' }) {
+  return (
+    <View accessible style={layout.wrappingSpreadRow}>
+      <AppText tone="subdued" style={layout.shrink}>
+        {label}
+      </AppText>
+      <AppText variant={variant} tone={tone} isTabular style={layout.shrink}>
+        {value}
+      </AppText>
+    </View>
+  );
+}

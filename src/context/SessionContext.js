@@ -1,0 +1,26 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from './ServicesContext';
+import { createSessionStore } from '../stores/sessionStore';
+
+const SessionContext = createContext(null);
+
+export function SessionProvider({ children }) {
+  const services = useServices();
+  const [sessionStore] = useState(() => createSessionStore(services));
+  useEffect(() => sessionStore.startTracking(), [sessionStore]);
+  const state = useStore(sessionStore);
+
+  return <SessionContext value={{ ...state, signOut: sessionStore.signOut }}>{children}</SessionContext>;
+}
+
+/** Returns `{ isRestored, session, signOutReason, signOut }`. */
+export function useSessionState() {
+  return use(SessionContext);
+}
+
+/** Returns the stores of the signed-in user. */
+export function useSession() {
+  return useSessionState().session;
+}

@@ -1,0 +1,59 @@
+import { formatDestinations } from '@aurelane/domain/legFormat';
+import { getRequestStage } from '@aurelane/domain/requestStatus';
+
+import QuoteList from './QuoteList';
+import RequestMenu from './RequestMenu';
+import RequestStageNotice from './RequestStageNotice';
+import RequestSummary from './RequestSummary';
+import { useQueuedRequests } from './useQueuedRequests';
+import Button from '../../components/Button';
+import ProgressSteps from '../../components/ProgressSteps';
+import { useRecord } from '../../context/queryHooks';
+import QueryFallback from '../common/QueryFallback';
+import Screen from '../common/Screen';
+import { useCurrentTime } from '../common/useCurrentTime';
+import MutationCard from '../unsentChanges/MutationCard';
+
+const COUNTDOWN_INTERVAL_MS = 1000;
+const STEP_LABELS = ['Submitted', 'Quoted', 'Accepted', 'Confirmed'];
+const STEP_INDEXES = { submitted: 0, quoted: 1, quotesExpired: 1, quotesClosed: 1, accepted: 2, confirmed: 3 };
+
+export default function RequestDetailScreen({ navigation, route }) {
+  const { requestId } = route.params;
+  const currentTime = useCurrentTime(COUNTDOWN_INTERVAL_MS);
+  const result = useRecord('flightRequests', requestId);
+  const queuedRequest = useQueuedRequests().find(({ id }) => id === requestId);
+  const request = result.record ?? queuedRequest;
+
+  if (!request) {
+    return (
+      <Screen title="Request">
+        <QueryFallback result={result} />
+      </Screen>
+    );
+  }
+  if (request.unsentMutation) {
+    return (
+      <Screen title={formatDestinations(request.legs)}>
+        <RequestSummary request={request} currentTime={currentTime} />
+        <MutationCard mutation={request.unsentMutation} onDiscarded={navigation.goBack} />
+      </Screen>
+    );
+  }
+
+  const stage = getRequestStage(request, currentTime);
+  const openFlight = () => navigation.navigate('FlightDetail', { flightId: request.id });
+  return (
+    <Screen
+      title={formatDestinations(request.legs)}
+      trailing={<RequestMenu request={request} />}
+      subheader={stage in STEP_INDEXES && <ProgressSteps labels={STEP_LABELS} currentIndex={STEP_INDEXES[stage]} />}
+      footer={stage === 'confirmed' && <Button label="View flight" onPress={openFlight} />}
+      updatedAt={result.updatedAt}
+    >
+      <RequestSummary request={request} currentTime={currentTime} />
+      <RequestStageNotice stage={stage} declineReason={request.declineReason} />
+      <QuoteList request={request} currentTime={currentTime} />
+    </Screen>
+  );
+}
