@@ -1,0 +1,3 @@
+const { name, slug, scheme } = require('../../app.config');
+
+module.exports = { name, slug, scheme, platforms: ['web'], web: { bundler: 'metro', output: 'single' } };

@@ -1,0 +1,69 @@
+// Usage: npm run screenshots -- [--compact] [SCENE_FILE_NAME...]
+// Captures every screen and state of the browser preview to screenshots/, at 390 × 844 or, with --compact, 320 × 568.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { preview } from 'vite';
+
+import { openPhone } from './phone.mjs';
+import { launchChromium } from '../../scripts/launchChromium.mjs';
+import { LOOPBACK_HOST, ROOT_DIRECTORY } from '../server/environment.js';
+import { runCommand } from '../server/processes/childProcesses.js';
+import { runScript } from '../server/processes/runScript.js';
+import { startBackend } from '../server/processes/startBackend.js';
+import { seedDatabase } from '../server/seed/seedDatabase.js';
+
+const SCENE_DIRECTORY = path.join(import.meta.dirname, 'scenes');
+const DEVICES = {
+  regular: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  compact: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+};
+
+async function servePreview() {
+  const root = path.join(ROOT_DIRECTORY, 'dev/preview');
+  await runCommand('expo', [
+    'export',
+    '--platform',
+    'web',
+    '--no-minify',
+    '--output-dir',
+    path.join(root, 'dist'),
+    root,
+  ]);
+  const server = await preview({ configFile: false, root, preview: { host: LOOPBACK_HOST } });
+  return server.resolvedUrls.local[0];
+}
+
+async function loadScenes(fileNames) {
+  const selectedNames = fileNames.length > 0 ? fileNames.map((name) => `${name}.mjs`) : readdirSync(SCENE_DIRECTORY);
+  const modules = await Promise.all(selectedNames.map((name) => import(path.join(SCENE_DIRECTORY, name))));
+  return modules.flatMap(Object.entries);
+}
+
+await runScript(async (addCleanup) => {
+  const { values, positionals } = parseArgs({ options: { compact: { type: 'boolean' } }, allowPositionals: true });
+  const deviceName = values.compact ? 'compact' : 'regular';
+  const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', deviceName);
+  const scenes = await loadScenes(positionals);
+  const [url] = await Promise.all([servePreview(), startBackend(addCleanup).then(seedDatabase)]);
+  const browser = await launchChromium();
+  addCleanup(() => browser.close());
+
+  const failedSceneNames = [];
+  for (const [sceneName, runScene] of scenes) {
+    const phone = await openPhone(browser, { url, device: DEVICES[deviceName], outputDirectory });
+    try {
+      await runScene(phone);
+    } catch (error) {
+      failedSceneNames.push(sceneName);
+      console.error(`${sceneName} failed: ${error.message}`);
+      await phone.captureScreen(`failed-${sceneName}`);
+    }
+    await phone.page.context().close();
+  }
+  if (failedSceneNames.length > 0) {
+    throw new Error(`Scenes failed: ${failedSceneNames.join(', ')}`);
+  }
+  console.log(`Captured ${scenes.length} scenes in ${outputDirectory}`);
+});

@@ -1,0 +1,52 @@
+import path from 'node:path';
+
+import { TEST_ACCOUNTS } from '../server/environment.js';
+
+const ANIMATION_DURATION_MS = 700;
+const ACTION_TIMEOUT_MS = 20_000;
+
+/** Opens the preview in a new browser context, and returns the actions that scenes use. */
+export async function openPhone(browser, { url, device, outputDirectory }) {
+  const { insets, ...viewport } = device;
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor: 2,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const page = await context.newPage();
+  page.on('pageerror', (error) => console.error(`Page error: ${error.stack}`));
+  await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.goto(url);
+
+  // Screens and sheets lower in the stack stay in the document, so the last visible match is the one on top.
+  const findTopmost = (locator) => locator.filter({ visible: true }).last();
+
+  const phone = {
+    page,
+    outputDirectory,
+    pressControl: (role, name) => findTopmost(page.getByRole(role, { name, exact: true })).click(),
+    pressButton: (name) => phone.pressControl('button', name),
+    openTab: (label) => findTopmost(page.getByLabel(new RegExp(`^${label} tab`))).click(),
+    fillField: (label, text) => findTopmost(page.getByLabel(label, { exact: true })).fill(text),
+    waitForText: (text) => findTopmost(page.getByText(text)).waitFor(),
+    scrollToText: (text) =>
+      findTopmost(page.getByText(text)).evaluate((element) => element.scrollIntoView({ block: 'center' })),
+    setConnected: (isConnected) =>
+      page.evaluate((value) => window.previewServices.network.setConnected(value), isConnected),
+
+    async signIn({ email }) {
+      await phone.fillField('Email', email);
+      await phone.fillField('Password', TEST_ACCOUNTS.password);
+      await phone.pressButton('Sign in');
+      await phone.waitForText('Schedule a flight');
+    },
+
+    async captureScreen(name) {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { getAirport } from '@aurelane/domain/airports';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aurelane/domain/duration';
+import { getDepartureInstant } from '@aurelane/domain/flightRequest';
+import { addLocalDays, convertInstantToLocalDate } from '@aurelane/domain/localTime';
+
+import { TEST_ACCOUNTS } from '../environment.js';
+import { buildConfirmationInput, buildQuoteInputs, fetchUserRecord } from '../sampleOffers.js';
+import { invokeAt } from './invokeAt.js';
+
+const STEP_INTERVAL_MS = 20 * MINUTE_MS;
+const { staff } = TEST_ACCOUNTS.accounts;
+
+/** Builds a leg input that departs `dayOffset` days from today, at `timeOfDay` at its origin. */
+export function buildLegInput(fromIdent, toIdent, dayOffset, timeOfDay = '09:30') {
+  const today = convertInstantToLocalDate(Date.now(), getAirport(fromIdent).timeZone);
+  return { fromIdent, toIdent, departLocalTime: `${addLocalDays(today, dayOffset)}T${timeOfDay}` };
+}
+
+/**
+ * Takes a new request through the booking operations until it reaches `stage`: "submitted", "declined", "quoted",
+ * "accepted", "confirmed", "completed" or "cancelled". Resolves with the request's ID.
+ */
+export async function seedTrip(account, { stage, ageHours = 3, ...requestInput }) {
+  const { userId } = account;
+  const requestId = randomUUID();
+  const fetchRequest = () => fetchUserRecord(userId, 'flightRequests', requestId);
+  let stepTime = Math.min(Date.now() - ageHours * HOUR_MS, getDepartureInstant(requestInput.legs[0]) - 2 * DAY_MS);
+  const runStep = (name, caller, input) => invokeAt((stepTime += STEP_INTERVAL_MS), name, caller, input);
+
+  await runStep('submitFlightRequest', account, { requestId, paxCount: 2, ...requestInput });
+  if (stage === 'declined') {
+    await runStep('declineFlightRequest', staff, {
+      userId,
+      requestId,
+      reason: 'The runway there is too short for our jets. We can fly you to St. Maarten and arrange the connection.',
+    });
+  }
+  if (stage === 'submitted' || stage === 'declined') {
+    return requestId;
+  }
+
+  const quoteInputs = await buildQuoteInputs(await fetchRequest(), stepTime);
+  for (const quoteInput of quoteInputs) {
+    await runStep('issueQuote', staff, quoteInput);
+  }
+  if (stage === 'quoted') {
+    return requestId;
+  }
+
+  const { quoteId, flightMinutes } = quoteInputs.at(-1);
+  await runStep('acceptQuote', account, { quoteId });
+  if (stage === 'accepted') {
+    return requestId;
+  }
+
+  await runStep('confirmFlight', staff, await buildConfirmationInput(await fetchRequest()));
+  if (stage === 'cancelled') {
+    await runStep('cancelFlight', staff, {
+      userId,
+      flightId: requestId,
+      reason: 'Cancelled at your request, with no fee.',
+    });
+  }
+  if (stage === 'completed') {
+    const { arriveAt } = await fetchUserRecord(userId, 'flights', requestId);
+    await invokeAt(arriveAt, 'completeFlight', staff, {
+      userId,
+      flightId: requestId,
+      actualMinutes: flightMinutes.map((minutes) => minutes - 4),
+    });
+  }
+  return requestId;
+}

@@ -1,0 +1,44 @@
+import { requireNative } from './requireNative';
+
+const { getDevDependencies } = requireNative('./dev/server/devDependencies.js');
+const { fetchRecord, fetchRecords } = requireNative('./functions/src/core/records.js');
+const { encodeFields } = requireNative('@aurelane/domain/storedRecord');
+
+export const { invokeOperation } = requireNative('./dev/server/invokeOperation.js');
+export const { invokeAt } = requireNative('./dev/server/seed/invokeAt.js');
+export const dependencies = getDevDependencies();
+
+export function fetchDocument(path) {
+  return fetchRecord(dependencies.firestore.doc(path));
+}
+
+export function fetchUserRecord({ userId }, collectionName, recordId) {
+  return fetchDocument(`users/${userId}/${collectionName}/${recordId}`);
+}
+
+export function fetchUserRecords({ userId }, collectionName) {
+  return fetchRecords(dependencies.firestore.collection(`users/${userId}/${collectionName}`));
+}
+
+export function fetchMatchingRecords(collectionName, field, value) {
+  return fetchRecords(dependencies.firestore.collection(collectionName).where(field, '==', value));
+}
+
+/** Writes fields that no operation would, to set up a state such as an expired record. */
+export function writeDocument(path, fields) {
+  return dependencies.firestore.doc(path).set(encodeFields(fields), { merge: true });
+}
+
+/** Returns the mail that the local SMTP server received for `email`, oldest first. */
+export async function fetchMail(email) {
+  const mail = await fetchMatchingRecords('receivedMail', 'to', email);
+  return mail.sort((first, second) => first.receivedAt - second.receivedAt);
+}
+
+export async function fetchLoginCode(email) {
+  return (await fetchMail(email)).at(-1).text.match(/\d{6}/)[0];
+}
+
+export function expectRefusal(promise, reason) {
+  return expect(promise).rejects.toMatchObject({ details: { reason } });
+}

@@ -1,0 +1,28 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+// The preset's mock of expo-crypto returns zeros, which would give every record the same ID and nonce.
+jest.mock('expo-crypto', () => {
+  const { randomFillSync, randomUUID } = require('node:crypto');
+  return { getRandomValues: randomFillSync, randomUUID };
+});
+
+configure({ asyncUtilTimeout: 30_000 });
+
+// Warnings from libraries that need native views, or that use a deprecated React Native API.
+const LIBRARY_WARNING_PATTERN = /scrollable node handle id|InteractionManager has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...otherArguments) => {
+  if (!LIBRARY_WARNING_PATTERN.test(message)) {
+    printWarning(message, ...otherArguments);
+  }
+};
+
+// Listeners on the real emulators update the tree at any time, not only inside act().
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
