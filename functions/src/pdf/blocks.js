@@ -1,5 +1,5 @@
 // Each block is drawn at `document.y`, and leaves `document.y` where the next block starts.
-import { drawParagraphs, drawSingleLine, measureParagraphs } from './text.js';
+import { drawSingleLine, drawText, layOutText } from './text.js';
 import { COLORS, CONTENT, SECTION_GAP, TEXT_STYLES } from './theme.js';
 
 const FIELD_GAP = 18;
@@ -25,34 +25,35 @@ export function drawRule(document, y, { color = COLORS.divider, width = CONTENT.
   document.rect(CONTENT.left, y, width, 0.5).fill(color);
 }
 
-/** Text that reaches the bottom margin continues on the next page. */
 export function drawFullWidthText(document, text, style) {
-  drawParagraphs(document, [{ text, style }], { x: CONTENT.left, y: document.y, width: CONTENT.width });
+  drawText(document, layOutText(document, [{ text, style }], { width: CONTENT.width }), CONTENT.left, document.y);
 }
 
 /** Draws a heading on the same page as the next `followingHeight` points of content. */
 export function drawHeading(document, text, followingHeight = MIN_HEIGHT_BELOW_HEADING) {
-  const height = measureParagraphs(document, [{ text, style: TEXT_STYLES.heading }], CONTENT.width);
-  ensureRemainingHeight(document, height + HEADING_GAP + followingHeight);
-  drawFullWidthText(document, text, TEXT_STYLES.heading);
+  const layout = layOutText(document, [{ text, style: TEXT_STYLES.heading }], { width: CONTENT.width });
+  ensureRemainingHeight(document, layout.height + HEADING_GAP + followingHeight);
+  drawText(document, layout, CONTENT.left, document.y);
   document.y += HEADING_GAP;
+}
+
+function layOutField(document, { label, value, detail }) {
+  const paragraphs = [
+    { text: label.toUpperCase(), style: { ...TEXT_STYLES.label, lineGap: 4 } },
+    { text: value, style: TEXT_STYLES.bodyStrong },
+    { text: detail, style: TEXT_STYLES.detail },
+  ];
+  return layOutText(document, paragraphs, { width: FIELD_WIDTH });
 }
 
 /** Draws up to three `{ label, value, detail }` fields side by side. */
 export function drawFields(document, fields) {
-  const columns = fields.map(({ label, value, detail }) => [
-    { text: label.toUpperCase(), style: { ...TEXT_STYLES.label, lineGap: 4 } },
-    { text: value, style: TEXT_STYLES.bodyStrong },
-    { text: detail, style: TEXT_STYLES.detail },
-  ]);
-  const height = Math.max(0, ...columns.map((paragraphs) => measureParagraphs(document, paragraphs, FIELD_WIDTH)));
+  const layouts = fields.map((field) => layOutField(document, field));
+  const height = Math.max(0, ...layouts.map((layout) => layout.height));
   ensureRemainingHeight(document, height);
 
   const { y } = document;
-  columns.forEach((paragraphs, columnIndex) => {
-    const x = CONTENT.left + columnIndex * (FIELD_WIDTH + FIELD_GAP);
-    drawParagraphs(document, paragraphs, { x, y, width: FIELD_WIDTH });
-  });
+  layouts.forEach((layout, index) => drawText(document, layout, CONTENT.left + index * (FIELD_WIDTH + FIELD_GAP), y));
   document.y = y + height + SECTION_GAP;
 }
 

@@ -14,7 +14,7 @@ import { signPdf } from '../adapters/pdfSigner.js';
 const SUBTOTAL_HEIGHT = 26;
 const CATEGORY_GAP = 14;
 const LINE_COLUMNS = [
-  { heading: 'Date', width: 58 },
+  { heading: 'Date', width: 42 },
   { heading: 'Description' },
   { heading: 'Vendor', width: 126 },
   { heading: 'Amount', width: 84, align: 'right' },
@@ -58,7 +58,7 @@ function drawCategory(document, { category, lines, subtotalCents }, currency) {
     columns: LINE_COLUMNS,
     rows: lines.map(({ date, description, vendor, amountCents }) =>
       [date && formatShortDate(date), description, vendor, formatAmount(amountCents, currency)].map((text) => [
-        { text, style: TEXT_STYLES.small },
+        { text, style: TEXT_STYLES.ledger },
       ]),
     ),
     padding: 4,

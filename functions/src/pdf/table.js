@@ -1,6 +1,6 @@
 // pdfkit's own tables do not repeat their headings on a new page.
 import { drawRule, hasRemainingHeight } from './blocks.js';
-import { drawParagraphs, measureParagraphs } from './text.js';
+import { drawText, layOutText } from './text.js';
 import { COLORS, CONTENT, TEXT_STYLES } from './theme.js';
 
 const COLUMN_GAP = 12;
@@ -18,8 +18,9 @@ function layOutColumns(columns) {
 }
 
 function layOutRow(document, cells, { boxes, padding, ruleColor }) {
-  const cellHeights = cells.map((paragraphs, index) => measureParagraphs(document, paragraphs, boxes[index].width));
-  return { cells, boxes, padding, ruleColor, height: Math.max(...cellHeights) + 2 * padding };
+  const layouts = cells.map((paragraphs, index) => layOutText(document, paragraphs, boxes[index]));
+  const height = Math.max(...layouts.map((layout) => layout.height)) + 2 * padding;
+  return { layouts, boxes, padding, ruleColor, height };
 }
 
 function layOutHeaderRows(document, title, columns) {
@@ -35,9 +36,9 @@ function layOutHeaderRows(document, title, columns) {
 }
 
 function drawRows(document, rows) {
-  for (const { cells, boxes, padding, ruleColor, height } of rows) {
+  for (const { layouts, boxes, padding, ruleColor, height } of rows) {
     const { y } = document;
-    cells.forEach((paragraphs, index) => drawParagraphs(document, paragraphs, { ...boxes[index], y: y + padding }));
+    layouts.forEach((layout, index) => drawText(document, layout, boxes[index].x, y + padding));
     if (ruleColor) {
       drawRule(document, y + height, { color: ruleColor });
     }

@@ -37,8 +37,9 @@ export const TEXT_STYLES = {
   label: { font: 'semibold', size: 7.5, color: COLORS.accentText, characterSpacing: 1 },
   body: { font: 'regular', size: 10, color: COLORS.text },
   bodyStrong: { font: 'semibold', size: 10, color: COLORS.text },
-  paragraph: { font: 'regular', size: 10, color: COLORS.text, lineGap: 2.5 },
+  paragraph: { font: 'regular', size: 10, color: COLORS.text, lineGap: 2.5, shouldKeepLineBreaks: true },
   small: { font: 'regular', size: 9, color: COLORS.text },
-  detail: { font: 'regular', size: 9, color: COLORS.textSubdued },
+  ledger: { font: 'regular', size: 9, color: COLORS.text, shouldSplitNumbers: true },
+  detail: { font: 'regular', size: 9, color: COLORS.textSubdued, shouldKeepLineBreaks: true },
   footnote: { font: 'regular', size: 7.5, color: COLORS.textSubdued },
 };
