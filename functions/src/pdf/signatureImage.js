@@ -4,6 +4,7 @@ import PNG from 'png-js';
 
 const MAX_SIDE_PIXEL_COUNT = 4096;
 const MAX_BYTES_PER_PIXEL = 8;
+const BIT_DEPTHS_BY_COLOR_TYPE = { 0: [1, 2, 4, 8, 16], 2: [8, 16], 3: [1, 2, 4, 8], 4: [8, 16], 6: [8, 16] };
 const FILE_SIGNATURE_LENGTH = 8;
 // A chunk is its length, type, data and checksum. Each field but the data has this many bytes.
 const CHUNK_FIELD_LENGTH = 4;
@@ -30,7 +31,8 @@ function readCompressedPixels(bytes) {
 export function isValidSignaturePng(bytes) {
   try {
     const image = new PNG(bytes);
-    if (Math.max(image.width, image.height) > MAX_SIDE_PIXEL_COUNT) {
+    const isKnownFormat = BIT_DEPTHS_BY_COLOR_TYPE[image.colorType]?.includes(image.bits);
+    if (!isKnownFormat || Math.max(image.width, image.height) > MAX_SIDE_PIXEL_COUNT) {
       return false;
     }
     // png-js inflates without a limit, and pads missing rows with zeros.
