@@ -1,0 +1,84 @@
+import { DECIMAL_SEPARATORS, findCurrency, isAmountText, parseAmountReadings } from './amountText.js';
+import { quoteCellText } from './cellText.js';
+import { listPossibleValues, selectConventions } from './conventions.js';
+import { MAX_STATEMENT_LINE_CENTS } from '../statementLimits.js';
+import { formatNumber } from '../text.js';
+
+// Spreadsheets export floating-point noise such as 5927.599999999999.
+const CENT_TOLERANCE = 0.001;
+const DEBIT_PATTERN = /^(d|dr|debit)$/i;
+const CREDIT_PATTERN = /^(c|cr|credit)$/i;
+
+/** Returns `{ cents }`, or `{ problem }` to complete the sentence "The amount … ". */
+function parseCents(text, separators) {
+  if (!isAmountText(text)) {
+    return { problem: 'is not a number. Write it like 1234.50.' };
+  }
+  const values = listPossibleValues(parseAmountReadings(text), separators);
+  if (values.includes(undefined)) {
+    return { problem: 'has a different decimal separator from other rows. Use either a point or a comma throughout.' };
+  }
+  if (values.length > 1) {
+    return { problem: 'is ambiguous: its separator could mark thousands or decimals. Write it with two decimals.' };
+  }
+  const cents = Math.round(values[0] * 100);
+  if (Math.abs(cents) > MAX_STATEMENT_LINE_CENTS) {
+    return { problem: `is above the limit of ${formatNumber(MAX_STATEMENT_LINE_CENTS / 100)}.` };
+  }
+  const isWholeCents = Math.abs(values[0] * 100 - cents) < CENT_TOLERANCE;
+  return isWholeCents ? { cents } : { problem: 'has more than two decimals. Round it to the cent.' };
+}
+
+/** Returns a charge as positive cents, and a credit as negative cents. */
+function readSignedCents(record, { field, text }, { separators, reportError }) {
+  const { cents = 0, problem } = parseCents(text, separators);
+  const isNegativeWithSide = cents < 0 && (field !== 'amount' || DEBIT_PATTERN.test(record.direction));
+  if (problem) {
+    reportError(record, `The amount ${quoteCellText(text)} ${problem}`);
+  } else if (record.kind === 'line' && isNegativeWithSide) {
+    const advice = 'Write it without a sign, as a debit for a charge or a credit for a refund.';
+    reportError(record, `The negative amount ${quoteCellText(text)} is ambiguous as a debit or credit. ${advice}`);
+  }
+  const isMarkedAsCredit = field === 'amount' && cents > 0 && CREDIT_PATTERN.test(record.direction);
+  return field === 'credit' || isMarkedAsCredit ? -cents : cents;
+}
+
+function getMissingAmountMessage({ fieldTexts }) {
+  return fieldTexts.length === 1
+    ? `The row ${quoteCellText(fieldTexts[0])} has no amount. Enter one, with the same separator as the other rows.`
+    : 'The amount is missing. Enter it, or delete the row.';
+}
+
+/** Codes are compared with codes, and signs with signs, since "$" and "USD" can be the same currency. */
+function checkSingleCurrency(records, reportError) {
+  const firstCurrencies = {};
+  for (const record of records) {
+    const currency = findCurrency([record.currency, ...record.amountCells.map(({ text }) => text)].join(' '));
+    if (currency) {
+      const notation = /^[A-Z]{3}$/.test(currency) ? 'code' : 'sign';
+      firstCurrencies[notation] ??= currency;
+      if (currency !== firstCurrencies[notation]) {
+        const cause = `This amount is in ${currency}, but an earlier one is in ${firstCurrencies[notation]}.`;
+        reportError(record, `${cause} Convert the file to one currency.`);
+      }
+    }
+  }
+}
+
+/** Adds `amountCents` to each record. A file has one decimal separator, which its unambiguous amounts show. */
+export function readAmounts(records, { reportError }) {
+  const cellReadings = records.flatMap(({ amountCells }) => amountCells.map(({ text }) => parseAmountReadings(text)));
+  const separators = selectConventions(DECIMAL_SEPARATORS, cellReadings);
+  checkSingleCurrency(records, reportError);
+
+  return records.map((record) => {
+    const signedCents = record.amountCells.map((cell) => readSignedCents(record, cell, { separators, reportError }));
+    if (record.kind === 'line' && signedCents.length === 0) {
+      reportError(record, getMissingAmountMessage(record));
+    }
+    if (record.kind === 'line' && signedCents.filter(Boolean).length > 1) {
+      reportError(record, 'This row has both a debit and a credit. Put each on its own row.');
+    }
+    return { ...record, amountCents: signedCents.reduce((sum, cents) => sum + cents, 0) };
+  });
+}
