@@ -1,49 +1,32 @@
-import { fitLine, getDistanceToLine, getPointOnLine, getSineBetween, projectOntoLine } from './geometry.js';
+import { fitLine, getDistanceToLine, getSineBetween, projectOntoLine } from './geometry.js';
+import { weighSegment } from './weighSegment.js';
 
-const MIN_SEED_LENGTH = 12;
-const MAX_SEED_COUNT = 80;
-const MAX_LINE_COUNT = 28;
-const MAX_SEGMENT_OFFSET = 2.5;
+const { abs } = Math;
+
+const MIN_SEED_LENGTH = 10;
+const MAX_SEED_COUNT = 120;
+const MAX_LINE_COUNT = 44;
+const MAX_PARALLEL_LINE_COUNT = 18;
+const PARALLEL_SINE = 0.4;
+const SEARCH_BAND_WIDTH = 10;
+const MAX_SEGMENT_OFFSET = 2.2;
 const MAX_SEGMENT_SINE = 0.2;
-const STEP_OFFSETS = [3, 5];
+const MAX_GAP_PER_LENGTH = 3;
 
-function measureStep({ line, length }, { planes, width, height }) {
-  const sampleCount = Math.ceil(length / 6);
-  const steps = STEP_OFFSETS.map((offset) => {
-    const sums = [0, 0, 0];
-    const offsetX = Math.round(-line.directionY * offset);
-    const offsetY = Math.round(line.directionX * offset);
-    for (let index = 0; index < sampleCount; index++) {
-      const { x, y } = getPointOnLine(line, ((index + 0.5) / sampleCount - 0.5) * length);
-      const centre = Math.round(y) * width + Math.round(x);
-      const shift = offsetY * width + offsetX;
-      if (centre - Math.abs(shift) >= 0 && centre + Math.abs(shift) < width * height) {
-        for (let channel = 0; channel < 3; channel++) {
-          sums[channel] += planes[channel][centre + shift] - planes[channel][centre - shift];
-        }
-      }
-    }
-    return Math.max(...sums.map(Math.abs)) / sampleCount;
-  });
-  return Math.min(...steps);
-}
-
-function isCollinear(line, segment) {
-  return (
-    getDistanceToLine(line, segment.start) < MAX_SEGMENT_OFFSET &&
-    getDistanceToLine(line, segment.end) < MAX_SEGMENT_OFFSET
-  );
-}
-
+/** Joins `seed` with the segments that continue it, across gaps such as a finger, and refits the line to them. */
 function growLine(seed, segments, width) {
   let { line, pixelIndexes } = seed;
   const members = [seed];
-  for (const segment of segments) {
-    if (
-      segment !== seed &&
-      isCollinear(line, segment) &&
-      Math.abs(getSineBetween(line, segment.line)) < MAX_SEGMENT_SINE
-    ) {
+  const nearbySegments = segments
+    .filter(
+      (segment) =>
+        getDistanceToLine(line, segment.line) < SEARCH_BAND_WIDTH &&
+        abs(getSineBetween(line, segment.line)) < MAX_SEGMENT_SINE &&
+        segment !== seed,
+    )
+    .sort((first, second) => abs(projectOntoLine(line, first.line)) - abs(projectOntoLine(line, second.line)));
+  for (const segment of nearbySegments) {
+    if (isCollinear(line, segment) && members.some((member) => isAdjacent(member, segment))) {
       members.push(segment);
       pixelIndexes = pixelIndexes.concat(segment.pixelIndexes);
       line = fitLine(pixelIndexes, width);
@@ -52,25 +35,47 @@ function growLine(seed, segments, width) {
   return { line, members };
 }
 
+function isCollinear(line, { start, end }) {
+  return getDistanceToLine(line, start) + getDistanceToLine(line, end) < 2 * MAX_SEGMENT_OFFSET;
+}
+
+function isAdjacent(member, segment) {
+  const gap = abs(projectOntoLine(member.line, segment.line)) - (member.length + segment.length) / 2;
+  return gap > -4 && gap < MAX_GAP_PER_LENGTH * segment.length;
+}
+
+function createSpan(line, segment, edges) {
+  const middle = projectOntoLine(line, segment.line);
+  return { start: middle - segment.length / 2, end: middle + segment.length / 2, weight: weighSegment(segment, edges) };
+}
+
+/** Limits the lines of any one direction, so that rows of text cannot displace a document's shorter sides. */
+function selectStrongestLines(lines) {
+  const selectedLines = [];
+  for (const line of [...lines].sort((first, second) => second.strength - first.strength)) {
+    const parallelLines = selectedLines.filter((other) => abs(getSineBetween(line, other)) < PARALLEL_SINE);
+    if (selectedLines.length < MAX_LINE_COUNT && parallelLines.length < MAX_PARALLEL_LINE_COUNT) {
+      selectedLines.push(line);
+    }
+  }
+  return selectedLines;
+}
+
+/** Groups collinear segments into lines. A line's `spans` are the weighted intervals in which it has an edge. */
 export function findLines(segments, edges) {
-  const sortedSegments = [...segments].sort((first, second) => second.length - first.length);
+  const seeds = segments
+    .filter(({ length }) => length >= MIN_SEED_LENGTH)
+    .sort((first, second) => second.length - first.length);
   const usedSegments = new Set();
   const lines = [];
-  for (const seed of sortedSegments) {
-    if (seed.length < MIN_SEED_LENGTH || lines.length === MAX_SEED_COUNT) {
-      break;
-    }
-    if (!usedSegments.has(seed)) {
-      const { line, members } = growLine(seed, sortedSegments, edges.width);
+  for (const seed of seeds) {
+    if (lines.length < MAX_SEED_COUNT && !usedSegments.has(seed)) {
+      const { line, members } = growLine(seed, segments, edges.width);
       members.forEach((member) => usedSegments.add(member));
-      const spans = members.map((member) => {
-        const middle = projectOntoLine(line, member.line);
-        const weight = 0.5 + 0.5 * Math.min(1, measureStep(member, edges) / 20);
-        return { start: middle - member.length / 2, end: middle + member.length / 2, weight };
-      });
-      const strength = spans.reduce((sum, span) => sum + (span.end - span.start - 4) * span.weight, 0);
+      const spans = members.map((member) => createSpan(line, member, edges));
+      const strength = spans.reduce((sum, { start, end, weight }) => sum + (end - start) * weight ** 2, 0);
       lines.push({ ...line, spans, strength });
     }
   }
-  return lines.sort((first, second) => second.strength - first.strength).slice(0, MAX_LINE_COUNT);
+  return selectStrongestLines(lines);
 }

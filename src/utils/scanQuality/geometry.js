@@ -9,8 +9,11 @@ export function getFrameCorners({ width, height }) {
   ];
 }
 
-export function getDistance(first, second) {
-  return Math.hypot(second.x - first.x, second.y - first.y);
+export function getCentre(corners) {
+  return {
+    x: corners.reduce((sum, { x }) => sum + x, 0) / corners.length,
+    y: corners.reduce((sum, { y }) => sum + y, 0) / corners.length,
+  };
 }
 
 /** Returns the polygon's area, positive when `corners` run clockwise. */
@@ -19,6 +22,11 @@ export function getSignedArea(corners) {
     const next = corners[(index + 1) % corners.length];
     return area + (corner.x * next.y - next.x * corner.y) / 2;
   }, 0);
+}
+
+export function isInsideConvexPolygon(point, corners) {
+  const areas = corners.map((corner, index) => getSignedArea([corner, corners[(index + 1) % corners.length], point]));
+  return areas.every((area) => area >= 0) || areas.every((area) => area <= 0);
 }
 
 /** Returns the signed distance along `line` from its origin to the projection of `point`. */

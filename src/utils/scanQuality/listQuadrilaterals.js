@@ -1,93 +1,101 @@
 import { getSineBetween, intersectLines, projectOntoLine } from './geometry.js';
+import { createEdgeProfile, measureCrossing, measureSide } from './measureSide.js';
 
-const MIN_CORNER_SINE = Math.sin((55 * Math.PI) / 180);
-const MIN_SIDE_LENGTH = 30;
-const MIN_SIDE_COVERAGE = 0.3;
-const OVERSHOOT_RANGE = 20;
+const MIN_CORNER_SINE = 0.85;
+const MAX_CANDIDATE_COUNT = 600;
 
-function measureSupport(line, start, end, isWeighted) {
-  let support = 0;
-  for (const span of line.spans) {
-    if (span.end > start && span.start < end) {
-      support += (Math.min(end, span.end) - Math.max(start, span.start)) * (isWeighted ? span.weight : 1);
+function listCrossings(line, profile, lines) {
+  const crossings = [];
+  lines.forEach((other, lineIndex) => {
+    if (Math.abs(getSineBetween(line, other)) >= MIN_CORNER_SINE) {
+      const point = intersectLines(line, other);
+      crossings.push({ lineIndex, point, ...measureCrossing(profile, projectOntoLine(line, point)) });
     }
-  }
-  return Math.min(support, end - start);
-}
-
-function createSide(line, firstCrossing, secondCrossing) {
-  const start = Math.min(firstCrossing.position, secondCrossing.position);
-  const end = Math.max(firstCrossing.position, secondCrossing.position);
-  const length = end - start;
-  if (length < MIN_SIDE_LENGTH) {
-    return null;
-  }
-  const support = measureSupport(line, start, end);
-  if (!line.isFrameBorder && support < MIN_SIDE_COVERAGE * length) {
-    return null;
-  }
-  const overshoot =
-    measureSupport(line, start - OVERSHOOT_RANGE, start - 2) + measureSupport(line, end + 2, end + OVERSHOOT_RANGE);
-  const score = line.isFrameBorder
-    ? -0.2 * length
-    : measureSupport(line, start, end, true) - 0.7 * (length - support) - overshoot;
-  return {
-    line,
-    length,
-    support,
-    overshoot,
-    score,
-    firstCorner: firstCrossing.point,
-    secondCorner: secondCrossing.point,
-  };
-}
-
-function listCrossings(line, lines) {
-  return lines.flatMap((other, lineIndex) => {
-    if (Math.abs(getSineBetween(line, other)) < MIN_CORNER_SINE) {
-      return [];
-    }
-    const point = intersectLines(line, other);
-    return { lineIndex, point, position: projectOntoLine(line, point) };
   });
+  return crossings.sort((first, second) => first.position - second.position);
 }
 
-export function listQuadrilaterals(lines) {
-  const count = lines.length;
-  const sides = new Map();
-  const connectors = Array.from({ length: count * count }, () => []);
+/** Returns a table in which `table[a][b]`, for a < b, maps a line's index to its side between lines a and b. */
+function createSideTable(lines, frame) {
+  const table = lines.map(() => []);
   lines.forEach((line, lineIndex) => {
-    const crossings = listCrossings(line, lines);
-    for (let first = 0; first < crossings.length; first++) {
-      for (let second = first + 1; second < crossings.length; second++) {
-        const side = createSide(line, crossings[first], crossings[second]);
+    const profile = createEdgeProfile(line, frame);
+    const crossings = listCrossings(line, profile, lines);
+    for (let start = 0; start < crossings.length; start++) {
+      for (let end = start + 1; end < crossings.length; end++) {
+        const side = measureSide(profile, crossings[start], crossings[end]);
         if (side) {
-          const pairIndex = crossings[first].lineIndex * count + crossings[second].lineIndex;
-          sides.set(pairIndex * count + lineIndex, side);
-          connectors[pairIndex].push(lineIndex);
+          const lowIndex = Math.min(crossings[start].lineIndex, crossings[end].lineIndex);
+          const highIndex = Math.max(crossings[start].lineIndex, crossings[end].lineIndex);
+          table[lowIndex][highIndex] ??= new Map();
+          table[lowIndex][highIndex].set(lineIndex, side);
         }
       }
     }
   });
-  const quadrilaterals = [];
-  connectors.forEach((lineIndexes, pairIndex) => {
-    const topIndex = Math.floor(pairIndex / count);
-    for (let first = 0; first < lineIndexes.length; first++) {
-      for (let second = first + 1; lineIndexes[first] > topIndex && second < lineIndexes.length; second++) {
-        const offset = (lineIndexes[first] * count + lineIndexes[second]) * count;
-        const top = sides.get(offset + topIndex);
-        const bottom = top && sides.get(offset + (pairIndex % count));
-        if (bottom) {
-          const left = sides.get(pairIndex * count + lineIndexes[first]);
-          const right = sides.get(pairIndex * count + lineIndexes[second]);
-          quadrilaterals.push({
+  return table;
+}
+
+/** Returns the end of `side` that lies on line `lineIndex`, and how strongly the side's edge continues beyond it. */
+function getSideEnd({ startCrossing, endCrossing, support }, lineIndex) {
+  const isStart = startCrossing.lineIndex === lineIndex;
+  const overshoot = isStart ? startCrossing.weightBefore : endCrossing.weightAfter;
+  return { point: (isStart ? startCrossing : endCrossing).point, continuation: support > 0 ? overshoot / support : 0 };
+}
+
+function createQuadrilateral({ sides, lineIndexes, score }) {
+  const ends = lineIndexes.map((lineIndex, index) => [
+    getSideEnd(sides[(index + 3) % 4], lineIndex),
+    getSideEnd(sides[(index + 1) % 4], lineIndex),
+  ]);
+  return {
+    score,
+    corners: ends.map(([previous]) => previous.point),
+    sides: sides.map(({ length, support, isFrameBorder }, index) => ({
+      length,
+      support,
+      isFrameBorder,
+      continuation: Math.min(ends[index][0].continuation, ends[index][1].continuation),
+    })),
+  };
+}
+
+function listCycles(table, topIndex, bottomIndex) {
+  const connectingSides = table[topIndex][bottomIndex];
+  // Each cycle is listed once, starting from its lowest line index.
+  const lineIndexes = [...connectingSides.keys()].filter((lineIndex) => lineIndex > topIndex);
+  const cycles = [];
+  for (let first = 0; first < lineIndexes.length; first++) {
+    for (let second = first + 1; second < lineIndexes.length; second++) {
+      const leftIndex = lineIndexes[first];
+      const rightIndex = lineIndexes[second];
+      const top = table[leftIndex][rightIndex]?.get(topIndex);
+      const bottom = top && table[leftIndex][rightIndex].get(bottomIndex);
+      if (bottom) {
+        const left = connectingSides.get(leftIndex);
+        const right = connectingSides.get(rightIndex);
+        const score = top.score + right.score + bottom.score + left.score;
+        if (score > 0) {
+          cycles.push({
             sides: [top, right, bottom, left],
-            corners: [top.firstCorner, top.secondCorner, bottom.secondCorner, bottom.firstCorner],
-            score: top.score + right.score + bottom.score + left.score,
+            lineIndexes: [topIndex, rightIndex, bottomIndex, leftIndex],
+            score,
           });
         }
       }
     }
-  });
-  return quadrilaterals.filter(({ score }) => score > 0).sort((first, second) => second.score - first.score);
+  }
+  return cycles;
+}
+
+/** Lists the quadrilaterals that `lines` enclose, best score first. Side n runs from corner n to corner n + 1. */
+export function listQuadrilaterals(lines, frame) {
+  const table = createSideTable(lines, frame);
+  const cycles = table.flatMap((row, topIndex) =>
+    row.flatMap((_, bottomIndex) => listCycles(table, topIndex, bottomIndex)),
+  );
+  return cycles
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(createQuadrilateral);
 }
