@@ -15,7 +15,7 @@ export function hasRemainingHeight(document, height) {
 }
 
 /** Starts a new page unless `height` fits on the current one. */
-export function ensureRemainingHeight(document, height) {
+function ensureRemainingHeight(document, height) {
   if (!hasRemainingHeight(document, height)) {
     document.addPage();
   }
