@@ -10,7 +10,7 @@ const ALLOWED_IMPORTS = {
   context: ['stores', 'styles', 'utils'],
   components: ['styles', 'utils'],
   stores: ['utils'],
-  services: ['components', 'styles', 'utils'],
+  services: ['widgets', 'components', 'styles', 'utils'],
   widgets: ['styles', 'utils'],
   config: [],
   styles: [],

@@ -44,12 +44,39 @@ service cloud.firestore {
         && account.notifPrefs.offer is bool;
     }
 
-    function isValidClientMessage(message, userId) {
-      return message.keys().hasOnly(['channelId', 'authorId', 'body', 'sentAt', 'readAt'])
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function hasValidAttachment(message, userId, messageId) {
+      return message.attachmentKey == null
+        ? message.attachment == null
+        : message.attachmentKey == 'users/' + userId + '/uploads/' + messageId
+          && message.attachment.keys().hasOnly(['name', 'contentType', 'byteCount'])
+          && isText(message.attachment.name, 255)
+          && isText(message.attachment.contentType, 100)
+          && message.attachment.byteCount is int;
+    }
+
+    function isValidReference(reference) {
+      return reference.keys().hasOnly(['type', 'recordId', 'title', 'subtitle'])
+        && reference.type in ['request', 'flight', 'cardUsage', 'statement']
+        && reference.recordId.matches('[A-Za-z0-9][A-Za-z0-9:_-]{0,159}')
+        && isText(reference.title, 500)
+        && isText(reference.subtitle, 500);
+    }
+
+    function isValidClientMessage(message, userId, messageId) {
+      return message.keys().hasOnly([
+          'channelId', 'authorId', 'authorRole', 'body', 'attachmentKey', 'attachment', 'reference', 'sentAt', 'readAt'
+        ])
         && message.channelId == userId
         && message.authorId == userId
-        && message.body is string
-        && message.body.size() <= 4000
+        && message.authorRole == 'client'
+        && isText(message.body, 4000)
+        && (message.body != '' || message.attachmentKey != null || message.reference != null)
+        && hasValidAttachment(message, userId, messageId)
+        && (message.reference == null || isValidReference(message.reference))
         && message.sentAt == request.time
         && message.readAt == null;
     }
@@ -73,8 +100,8 @@ service cloud.firestore {
       }
 
       match /messages/{messageId} {
-        allow create: if isAccountOwner(userId) && isValidClientMessage(request.resource.data, userId);
-        allow update: if isAccountOwner(userId) && resource.data.authorId != userId && isReadReceipt();
+        allow create: if isAccountOwner(userId) && isValidClientMessage(request.resource.data, userId, messageId);
+        allow update: if isAccountOwner(userId) && resource.data.authorRole == 'staff' && isReadReceipt();
       }
 
       match /notifications/{notificationId} {
@@ -88,6 +115,10 @@ service cloud.firestore {
 
     match /cardPlans/{planId} {
       allow read: if hasRole('member') || isStaff();
+    }
+
+    match /threads/{userId} {
+      allow read: if isStaff();
     }
 
     match /auditEvents/{eventId} {

@@ -1,6 +1,7 @@
 // Plays the operations team during development. It answers through the staff functions, as the console does.
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { isStaffMessage } from '@aurelane/domain/message';
 import { decodeSnapshot } from '@aurelane/domain/storedRecord';
 
 import { createCallableClient } from './callableClient.js';
@@ -9,6 +10,7 @@ import { TEST_ACCOUNTS } from './environment.js';
 import { buildConfirmationInput, buildQuoteInputs } from './sampleOffers.js';
 
 const RESPONSE_DELAY_MS = 3000;
+const TRANSFER_DELAY_MS = 12_000;
 
 async function answerRequest(callFunction, request) {
   if (request.status === 'accepted') {
@@ -20,7 +22,31 @@ async function answerRequest(callFunction, request) {
   }
 }
 
+async function answerMessage(callFunction, { id, channelId: userId }) {
+  await callFunction('markClientMessagesRead', { userId });
+  await callFunction('sendStaffMessage', {
+    userId,
+    messageId: `reply-${id}`,
+    body: 'Thank you. I’m on it, and will come back to you shortly.',
+  });
+}
+
+async function settleTransfer(callFunction, { id, userId }) {
+  await sleep(TRANSFER_DELAY_MS);
+  await callFunction('recordPayment', { userId, paymentId: id, status: 'paid' });
+}
+
 const RESPONDERS = [
+  {
+    collectionName: 'messages',
+    isWaiting: (message) => !isStaffMessage(message) && message.readAt === null,
+    respond: answerMessage,
+  },
+  {
+    collectionName: 'payments',
+    isWaiting: (payment) => payment.status === 'pending' && payment.instructions.length > 0,
+    respond: settleTransfer,
+  },
   {
     collectionName: 'flightRequests',
     isWaiting: (request) => request.staffActionRequestedAt !== null,

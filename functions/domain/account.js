@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { emailSchema, idSchema, nameSchema, phoneSchema } from './fieldSchemas.js';
 import { ALL_ROLES, CUSTOMER_ROLES, hasAnyRole } from './roles.js';
+import { listSearchWords } from './text.js';
 
 const rolesSchema = z
   .array(z.enum(ALL_ROLES))
@@ -28,9 +29,19 @@ export const newAccountSchema = z
   })
   .refine((account) => !isConciergeMissing(account), { path: ['concierge'], error: 'Assign a concierge.' });
 
-export const accountUpdateSchema = z.object({
-  userId: idSchema,
+export const userReferenceSchema = z.object({ userId: idSchema });
+
+export const accountUpdateSchema = userReferenceSchema.extend({
   roles: rolesSchema.nullish(),
   concierge: conciergeSchema.nullish(),
   status: z.enum(['active', 'disabled']).nullish(),
 });
+
+/** Returns every prefix of the account's name words and email, because Firestore has no text search. */
+export function listAccountSearchTerms({ name, email }) {
+  const prefixes = listSearchWords(`${name} ${email}`).flatMap((word) => {
+    const characters = Array.from(word);
+    return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+  });
+  return [...new Set(prefixes)];
+}

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { parseAsUtc } from './localTime.js';
+import { countDaysBetween, parseAsUtc } from './localTime.js';
 
 // Local values are formatted as UTC, so the device's zone never shifts them. Construction is deferred to the first
 // call because each Intl.DateTimeFormat costs several milliseconds at launch.
@@ -24,6 +24,12 @@ export const formatFullDate = createLocalFormatter({ month: 'short', day: 'numer
 
 /** "January 2027" */
 export const formatMonthAndYear = createLocalFormatter({ month: 'long', year: 'numeric' });
+
+/** "January" */
+export const formatMonthName = createLocalFormatter({ month: 'long' });
+
+/** "J" */
+export const formatMonthInitial = createLocalFormatter({ month: 'narrow' });
 
 /** "9:30 AM" */
 export const formatClockTime = createLocalFormatter({ hour: 'numeric', minute: '2-digit' });
@@ -49,4 +55,9 @@ export function formatPastInstant(instant, currentTime) {
 /** "Today", "Tomorrow" or "In 6 days". `dayCount` must not be negative. */
 export function formatDaysAhead(dayCount) {
   return ['Today', 'Tomorrow'][dayCount] ?? `In ${dayCount} days`;
+}
+
+/** "Today", "Yesterday" or "Jan 3, 2027". */
+export function formatRecentDate(localDate, today) {
+  return ['Today', 'Yesterday'][countDaysBetween(localDate, today)] ?? formatFullDate(localDate);
 }

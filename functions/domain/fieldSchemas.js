@@ -11,6 +11,12 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 
 export const instantSchema = z.int().min(0).max(MAX_INSTANT);
 
+export const emptyInputSchema = z.object({});
+
+export const localDateSchema = z.iso
+  .date({ error: 'Choose a date.', abort: true })
+  .regex(/^(19|20|21)/, 'Choose a date after 1900.');
+
 export const localTimeSchema = z.iso
   .datetime({ local: true, precision: -1, error: 'Choose a date and time.', abort: true })
   .regex(/^2[01]\d\d-.*\d$/, { error: 'Choose a date and time.', abort: true });

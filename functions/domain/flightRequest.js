@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { getAirport } from './airports.js';
 import { HOUR_MS } from './duration.js';
 import { idSchema, localTimeSchema, textSchema } from './fieldSchemas.js';
-import { MAX_LEG_COUNT, MAX_PAX_COUNT } from './limits.js';
+import { MAX_LEG_COUNT } from './limits.js';
 import { convertLocalTimeToInstant, isExistingLocalTime } from './localTime.js';
+import { checkManifest, manifestSchema } from './manifest.js';
 
 const MIN_DEPARTURE_NOTICE_MS = 2 * HOUR_MS;
 
@@ -20,7 +21,7 @@ export function getDepartureInstant({ fromIdent, departLocalTime }) {
   return isValid ? convertLocalTimeToInstant(departLocalTime, timeZone) : null;
 }
 
-function createAirportIdentSchema(message) {
+export function createAirportIdentSchema(message) {
   return z.string(message).refine((ident) => getAirport(ident) !== null, { error: message, abort: true });
 }
 
@@ -53,31 +54,23 @@ function checkLegOrder({ legs }, context) {
 }
 
 /** The rules that do not depend on the current time. */
-export const flightRequestSchema = z
-  .object({
+export const flightRequestSchema = manifestSchema
+  .extend({
     requestId: idSchema,
     legs: z
       .array(z.unknown())
       .min(1, 'Add a flight.')
       .max(MAX_LEG_COUNT, { error: `A request has at most ${MAX_LEG_COUNT} flights.`, abort: true })
       .pipe(z.array(legInputSchema)),
-    paxCount: z
-      .int()
-      .min(1, 'Add at least one passenger.')
-      .max(MAX_PAX_COUNT, `A request has at most ${MAX_PAX_COUNT} passengers.`),
-    passengerIds: z.array(idSchema).max(MAX_PAX_COUNT).default([]),
     notes: textSchema.default(''),
     emptyLegId: idSchema.nullable().default(null),
     aircraftId: idSchema.nullable().default(null),
   })
-  .refine(({ passengerIds, paxCount }) => passengerIds.length <= paxCount, {
-    path: ['paxCount'],
-    error: 'You have named more passengers than this count.',
+  .refine(({ emptyLegId, aircraftId }) => emptyLegId === null || aircraftId === null, {
+    path: ['aircraftId'],
+    error: 'An empty leg has its own aircraft.',
   })
-  .refine(({ passengerIds }) => new Set(passengerIds).size === passengerIds.length, {
-    path: ['paxCount'],
-    error: 'A passenger is named twice.',
-  })
+  .superRefine(checkManifest)
   .superRefine(checkLegOrder);
 
 /** Every rule for a request that is submitted at `currentTime`. The form and the server both use it. */

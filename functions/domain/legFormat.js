@@ -1,4 +1,4 @@
-import { formatClockTime } from './dateFormat.js';
+import { formatClockTime, formatShortDate } from './dateFormat.js';
 import { formatMinutes } from './duration.js';
 import { getTripType } from './leg.js';
 import { countDaysBetween } from './localTime.js';
@@ -13,6 +13,20 @@ export function formatArrivalTime(leg) {
   const dayOffset = countDaysBetween(leg.departLocalTime, leg.arriveLocalTime);
   const time = `${formatClockTime(leg.arriveLocalTime)} ${leg.arriveZoneLabel}`;
   return dayOffset === 0 ? time : `${time} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+}
+
+/** Returns the `departure` and `arrival` that staff last replaced, each only if it differs from the current one. */
+export function formatReplacedTimes(leg) {
+  const schedule = leg.previous?.schedule;
+  if (!schedule) {
+    return {};
+  }
+  const isOtherDay = countDaysBetween(schedule.departLocalTime, leg.departLocalTime) !== 0;
+  const datePrefix = isOtherDay ? `${formatShortDate(schedule.departLocalTime)}, ` : '';
+  return {
+    departure: schedule.departLocalTime !== leg.departLocalTime && datePrefix + formatDepartureTime(schedule),
+    arrival: schedule.arriveLocalTime !== leg.arriveLocalTime && formatArrivalTime(schedule),
+  };
 }
 
 export function formatTimeDifference({ to, timeDifferenceMinutes }) {
@@ -39,4 +53,9 @@ export function formatRoute(legs) {
 export function formatDestinations(legs) {
   const cities = legs.filter((leg) => leg.toIdent !== legs[0].fromIdent).map((leg) => leg.to.city);
   return [...new Set(cities)].join(', ');
+}
+
+/** "TEB → ASE on Jan 15" */
+export function formatTripLabel(legs) {
+  return `${formatRoute(legs)} on ${formatShortDate(legs[0].departLocalTime)}`;
 }

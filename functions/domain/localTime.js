@@ -69,3 +69,11 @@ export function addLocalMonths(localMonth, monthCount) {
   const [year, month] = localMonth.split('-').map(Number);
   return getLocalMonth(new Date(Date.UTC(year, month - 1 + monthCount)).toISOString());
 }
+
+/** The day is clamped to the end of a shorter month. */
+export function addMonthsToDate(localDate, monthCount) {
+  const month = addLocalMonths(getLocalMonth(localDate), monthCount);
+  const sameDay = month + localDate.slice(7);
+  const lastDay = addLocalDays(`${addLocalMonths(month, 1)}-01`, -1);
+  return sameDay < lastDay ? sameDay : lastDay;
+}

@@ -1,23 +1,31 @@
 import { z } from 'zod';
 
 import { amountCentsSchema, currencySchema, idSchema, instantSchema, nameSchema } from './fieldSchemas.js';
-import { legMinutesSchema } from './flight.js';
+import { legMinutesSchema, seatsSchema } from './flight.js';
+import { flightRequestSchema } from './flightRequest.js';
 import { roundHours } from './hours.js';
+import { formatPrice } from './money.js';
 
-export const newQuoteSchema = z.object({
-  userId: idSchema,
-  requestId: idSchema,
-  quoteId: idSchema,
+/** `priceCents` is null only for a flight on the client's own aircraft. */
+const quoteTermsSchema = z.object({
   aircraftType: nameSchema.min(1, 'Enter the aircraft type.'),
   aircraftCategory: nameSchema.default(''),
-  seats: z.int('Enter the number of seats.').min(1).max(99),
+  seats: seatsSchema,
   amenities: z.array(nameSchema.min(1)).max(8).default([]),
-  priceCents: amountCentsSchema,
+  priceCents: amountCentsSchema.nullable(),
   currency: currencySchema,
   cardHours: z.number().min(0.01).max(1000).transform(roundHours).nullable().default(null),
   flightMinutes: legMinutesSchema,
+});
+
+export const newQuoteSchema = quoteTermsSchema.extend({
+  userId: idSchema,
+  requestId: idSchema,
+  quoteId: idSchema,
   expiresAt: instantSchema,
 });
+
+export const staffBookingSchema = z.object({ userId: idSchema, request: flightRequestSchema, quote: quoteTermsSchema });
 
 export const quoteReferenceSchema = z.object({ quoteId: idSchema });
 
@@ -42,4 +50,9 @@ export function sortQuotes(quotes, currentTime) {
   return [...quotes].sort(
     (first, second) => getStatusIndex(first) - getStatusIndex(second) || first.priceCents - second.priceCents,
   );
+}
+
+/** Formats the price of a quote or flight. */
+export function formatTripPrice({ priceCents, currency }) {
+  return priceCents === null ? 'Billed on your statement' : formatPrice(priceCents, currency);
 }

@@ -1,4 +1,6 @@
 export const CUSTOMER_ROLES = ['client', 'member', 'owner'];
+export const MEMBER_ROLES = ['member'];
+export const OWNER_ROLES = ['owner'];
 export const STAFF_ROLES = ['staff'];
 export const ALL_ROLES = [...CUSTOMER_ROLES, ...STAFF_ROLES];
 

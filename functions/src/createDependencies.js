@@ -3,8 +3,12 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { createMediaStore } from './adapters/mediaStore.js';
+
 /** Builds the first argument of every handler from an entry point's `settings` and adapters. */
 export function createDependencies(settingsAndAdapters) {
   const app = initializeApp();
-  return { auth: getAuth(app), firestore: getFirestore(app), getCurrentTime: Date.now, logger, ...settingsAndAdapters };
+  const firestore = getFirestore(app);
+  const mediaStore = createMediaStore(firestore, settingsAndAdapters.settings);
+  return { auth: getAuth(app), firestore, mediaStore, getCurrentTime: Date.now, logger, ...settingsAndAdapters };
 }

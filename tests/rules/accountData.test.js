@@ -34,7 +34,7 @@ const ACCOUNT_COLLECTIONS = [
 const READERS_BY_COLLECTION = [
   ...ACCOUNT_COLLECTIONS.map((name) => [`users/owner/${name}`, ['owner', 'staff']]),
   ...['emptyLegs', 'cardPlans'].map((name) => [name, ['owner', 'staff']]),
-  ['auditEvents', ['staff']],
+  ...['auditEvents', 'threads'].map((name) => [name, ['staff']]),
   ...['loginCodes', 'passengerSecrets', 'pushTokens', 'media', 'media/file/chunks', 'users/owner/unlisted'].map(
     (name) => [name, []],
   ),

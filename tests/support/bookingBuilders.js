@@ -6,7 +6,7 @@ import { getStaff } from './accountBuilders';
 import { requireNative } from './requireNative';
 import { fetchUserRecord, invokeAt } from './server';
 
-export const { buildLegInput } = requireNative('./dev/server/seed/seedTrip.js');
+export const { buildLegInput, getRelativeDate } = requireNative('./dev/server/seed/seedTrip.js');
 
 /** Runs an operation now, without sending mail. */
 export function callAs(account, name, input) {

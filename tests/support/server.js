@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { requireNative } from './requireNative';
 
 const { getDevDependencies } = requireNative('./dev/server/devDependencies.js');
@@ -41,4 +43,17 @@ export async function fetchLoginCode(email) {
 
 export function expectRefusal(promise, reason) {
   return expect(promise).rejects.toMatchObject({ details: { reason } });
+}
+
+/** Polls `predicate` until it resolves with a truthy value, and returns that value. */
+export async function waitUntil(predicate, timeoutMs = 60_000) {
+  const deadline = performance.now() + timeoutMs;
+  while (performance.now() < deadline) {
+    const value = await predicate();
+    if (value) {
+      return value;
+    }
+    await sleep(100);
+  }
+  throw new Error(`predicate was not met within timeoutMs ${timeoutMs}: ${predicate}`);
 }

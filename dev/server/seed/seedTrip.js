@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getAirport } from '@aurelane/domain/airports';
+import { calculateTripCardHours } from '@aurelane/domain/cardHours';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@aurelane/domain/duration';
 import { getDepartureInstant } from '@aurelane/domain/flightRequest';
 import { addLocalDays, convertInstantToLocalDate } from '@aurelane/domain/localTime';
@@ -12,17 +12,22 @@ import { invokeAt } from './invokeAt.js';
 const STEP_INTERVAL_MS = 20 * MINUTE_MS;
 const { staff } = TEST_ACCOUNTS.accounts;
 
+export const SEED_PLAN_TERMS = { taxiMinutes: 12, dailyMinimumMinutes: 90 };
+
+export function getRelativeDate(dayOffset) {
+  return addLocalDays(convertInstantToLocalDate(Date.now(), 'America/New_York'), dayOffset);
+}
+
 /** Builds a leg input that departs `dayOffset` days from today, at `timeOfDay` at its origin. */
 export function buildLegInput(fromIdent, toIdent, dayOffset, timeOfDay = '09:30') {
-  const today = convertInstantToLocalDate(Date.now(), getAirport(fromIdent).timeZone);
-  return { fromIdent, toIdent, departLocalTime: `${addLocalDays(today, dayOffset)}T${timeOfDay}` };
+  return { fromIdent, toIdent, departLocalTime: `${getRelativeDate(dayOffset)}T${timeOfDay}` };
 }
 
 /**
  * Takes a new request through the booking operations until it reaches `stage`: "submitted", "declined", "quoted",
  * "accepted", "confirmed", "completed" or "cancelled". Resolves with the request's ID.
  */
-export async function seedTrip(account, { stage, ageHours = 3, ...requestInput }) {
+export async function seedTrip(account, { stage, ageHours = 3, aircraft, cardFlightMinutes, ...requestInput }) {
   const { userId } = account;
   const requestId = randomUUID();
   const fetchRequest = () => fetchUserRecord(userId, 'flightRequests', requestId);
@@ -41,7 +46,15 @@ export async function seedTrip(account, { stage, ageHours = 3, ...requestInput }
     return requestId;
   }
 
-  const quoteInputs = await buildQuoteInputs(await fetchRequest(), stepTime);
+  const cardTerms = cardFlightMinutes && {
+    flightMinutes: cardFlightMinutes,
+    cardHours: calculateTripCardHours(requestInput.legs, cardFlightMinutes, SEED_PLAN_TERMS).totalHours,
+  };
+  const quoteInputs = (await buildQuoteInputs(await fetchRequest(), stepTime)).map((input) => ({
+    ...input,
+    ...cardTerms,
+    ...aircraft,
+  }));
   for (const quoteInput of quoteInputs) {
     await runStep('issueQuote', staff, quoteInput);
   }
@@ -55,7 +68,7 @@ export async function seedTrip(account, { stage, ageHours = 3, ...requestInput }
     return requestId;
   }
 
-  await runStep('confirmFlight', staff, await buildConfirmationInput(await fetchRequest()));
+  await runStep('confirmFlight', staff, { ...(await buildConfirmationInput(await fetchRequest())), ...aircraft });
   if (stage === 'cancelled') {
     await runStep('cancelFlight', staff, {
       userId,

@@ -1,3 +1,4 @@
+import { listAccountSearchTerms } from '@aurelane/domain/account';
 import { encodeFields } from '@aurelane/domain/storedRecord';
 
 import { fetchAuthUser } from './authUsers.js';
@@ -22,12 +23,14 @@ function createAccountRecord({ firestore, getCurrentTime }, { userId, email, nam
       email,
       name,
       lowercaseName: name.toLowerCase(),
+      searchTerms: listAccountSearchTerms({ name, email }),
       roles,
       status: 'active',
       concierge: concierge ? buildConcierge(userId, concierge) : null,
       biometricLock: false,
       notifPrefs: { flight: true, statement: true, offer: true },
       invitedAt: null,
+      deletionRequestedAt: null,
       createdAt: getCurrentTime(),
     };
     transaction.setRecord(reference, account);

@@ -1,3 +1,4 @@
+import { formatTripLabel } from '@aurelane/domain/legFormat';
 import { getQuoteStatus } from '@aurelane/domain/quote';
 
 import {
@@ -7,16 +8,19 @@ import {
   updateQuote,
   updateRequest,
 } from './bookingRecords.js';
+import { reserveTrip } from './tripReservation.js';
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
+import { mailOperations } from '../notifications/mailOperations.js';
 
-export async function acceptQuote({ firestore, getCurrentTime }, caller, { quoteId }) {
-  await runTransaction(firestore, async (transaction) => {
+export async function acceptQuote(dependencies, caller, { quoteId }) {
+  const { firestore, getCurrentTime } = dependencies;
+  const acceptedQuote = await runTransaction(firestore, async (transaction) => {
     const { quote, request } = await requireQuoteAndRequest(transaction, caller.userId, quoteId);
     const currentTime = getCurrentTime();
     const status = getQuoteStatus(quote, currentTime);
     if (status === 'accepted') {
-      return;
+      return null;
     }
     if (status !== 'offered') {
       throw createRefusal(
@@ -26,6 +30,7 @@ export async function acceptQuote({ firestore, getCurrentTime }, caller, { quote
     }
     assertRequestTransition(request, 'accepted');
 
+    await reserveTrip(transaction, request, quote, currentTime);
     const offeredQuotes = await fetchOfferedQuotes(transaction, request);
     for (const otherQuote of offeredQuotes.filter(({ id }) => id !== quoteId)) {
       updateQuote(transaction, otherQuote, { status: 'declined', closeReason: 'other-accepted' });
@@ -37,5 +42,9 @@ export async function acceptQuote({ firestore, getCurrentTime }, caller, { quote
       quotesExpireAt: null,
       staffActionRequestedAt: currentTime,
     });
+    return quote;
   });
+  if (acceptedQuote) {
+    await mailOperations(dependencies, `${caller.name} accepted a quote for ${formatTripLabel(acceptedQuote.legs)}`);
+  }
 }

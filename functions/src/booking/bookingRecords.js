@@ -1,14 +1,18 @@
 import { canChangeRequestStatus } from '@aurelane/domain/requestStatus';
 
 import { createRefusal } from '../core/errors.js';
-import { getUserCollection } from '../core/records.js';
 
 export function requireRequest(transaction, userId, requestId) {
   return transaction.requireRecord(transaction.getReference(userId, 'flightRequests', requestId));
 }
 
+/** `needsStaffAction` mirrors `staffActionRequestedAt`, so the staff queue can filter on it and sort by departure. */
 export function updateRequest(transaction, request, fields) {
-  transaction.updateRecord(transaction.getReference(request.userId, 'flightRequests', request.id), fields);
+  const needsStaffAction = { ...request, ...fields }.staffActionRequestedAt !== null;
+  transaction.updateRecord(transaction.getReference(request.userId, 'flightRequests', request.id), {
+    ...fields,
+    needsStaffAction,
+  });
 }
 
 export function assertRequestTransition(request, nextStatus) {
@@ -31,6 +35,6 @@ export function updateQuote(transaction, quote, fields) {
 
 /** Returns the request's quotes whose stored status is "offered", including those past `expiresAt`. */
 export function fetchOfferedQuotes(transaction, request) {
-  const quotes = getUserCollection(transaction.firestore, request.userId, 'quotes');
+  const quotes = transaction.getCollection(request.userId, 'quotes');
   return transaction.fetchRecords(quotes.where('requestId', '==', request.id).where('status', '==', 'offered'));
 }

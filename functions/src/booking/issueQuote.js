@@ -1,46 +1,48 @@
+import { formatTripLabel } from '@aurelane/domain/legFormat';
+
 import { assertRequestTransition, requireRequest, updateRequest } from './bookingRecords.js';
-import { buildScheduledLegs } from './storedLegs.js';
+import { buildQuote } from './buildQuote.js';
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
+import { notifyUser } from '../notifications/notifyUser.js';
 
-function assertQuoteFitsRequest({ expiresAt, seats }, request, currentTime) {
-  if (expiresAt <= currentTime || expiresAt > request.departAt) {
-    throw createRefusal(
-      'quote-expiry-out-of-range',
-      `expiresAt must be after ${currentTime} and at most ${request.departAt}, received ${expiresAt}`,
-    );
-  }
-  if (seats < request.paxCount) {
-    throw createRefusal('too-few-seats', `seats must be at least ${request.paxCount}, received ${seats}`);
-  }
-}
-
-export async function issueQuote({ firestore, getCurrentTime }, _caller, { quoteId, flightMinutes, ...terms }) {
-  await runTransaction(firestore, async (transaction) => {
-    const reference = transaction.getReference(terms.userId, 'quotes', quoteId);
+export async function issueQuote(dependencies, _caller, { userId, requestId, quoteId, expiresAt, ...terms }) {
+  const { firestore, getCurrentTime } = dependencies;
+  const { legs } = await runTransaction(firestore, async (transaction) => {
+    const reference = transaction.getReference(userId, 'quotes', quoteId);
     const [existingQuote, request] = await Promise.all([
       transaction.fetchRecord(reference),
-      requireRequest(transaction, terms.userId, terms.requestId),
+      requireRequest(transaction, userId, requestId),
     ]);
     if (existingQuote) {
-      return;
+      return request;
     }
     assertRequestTransition(request, 'quoted');
-    assertQuoteFitsRequest(terms, request, getCurrentTime());
+    const currentTime = getCurrentTime();
+    if (expiresAt <= currentTime || expiresAt > request.departAt) {
+      throw createRefusal(
+        'quote-expiry-out-of-range',
+        `expiresAt must be after ${currentTime} and at most ${request.departAt}, received ${expiresAt}`,
+      );
+    }
 
     transaction.setRecord(reference, {
-      ...terms,
-      legs: buildScheduledLegs(request.legs, flightMinutes),
+      ...(await buildQuote(transaction, request, terms, currentTime)),
       status: 'offered',
-      closeReason: null,
-      renewalRequestedAt: null,
-      createdAt: getCurrentTime(),
+      expiresAt,
     });
     updateRequest(transaction, request, {
       status: 'quoted',
-      quotesExpireAt: Math.max(request.quotesExpireAt ?? 0, terms.expiresAt),
+      quotesExpireAt: Math.max(request.quotesExpireAt ?? 0, expiresAt),
       staffActionRequestedAt: null,
     });
+    return request;
+  });
+  await notifyUser(dependencies, userId, {
+    type: 'quote',
+    eventId: quoteId,
+    recordId: requestId,
+    body: `${terms.aircraftType} for ${formatTripLabel(legs)}`,
   });
   return { quoteId };
 }

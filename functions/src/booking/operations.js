@@ -1,10 +1,16 @@
 import { flightRequestSchema, requestDeclineSchema, requestReferenceSchema } from '@aurelane/domain/flightRequest';
-import { newQuoteSchema, quoteReferenceSchema, quoteWithdrawalSchema } from '@aurelane/domain/quote';
+import {
+  newQuoteSchema,
+  quoteReferenceSchema,
+  quoteWithdrawalSchema,
+  staffBookingSchema,
+} from '@aurelane/domain/quote';
 import { CUSTOMER_ROLES, STAFF_ROLES } from '@aurelane/domain/roles';
 
 import { acceptQuote } from './acceptQuote.js';
 import { cancelFlightRequest, declineFlightRequest } from './closeFlightRequest.js';
 import { declineQuote, withdrawQuote } from './closeQuote.js';
+import { createStaffBooking } from './createStaffBooking.js';
 import { issueQuote } from './issueQuote.js';
 import { requestQuoteRenewal } from './requestQuoteRenewal.js';
 import { submitFlightRequest } from './submitFlightRequest.js';
@@ -18,4 +24,5 @@ export const BOOKING_OPERATIONS = {
   issueQuote: { roles: STAFF_ROLES, schema: newQuoteSchema, handler: issueQuote },
   withdrawQuote: { roles: STAFF_ROLES, schema: quoteWithdrawalSchema, handler: withdrawQuote },
   declineFlightRequest: { roles: STAFF_ROLES, schema: requestDeclineSchema, handler: declineFlightRequest },
+  createStaffBooking: { roles: STAFF_ROLES, schema: staffBookingSchema, handler: createStaffBooking },
 };

@@ -1,17 +1,20 @@
 import { isDepartureTooSoon } from '@aurelane/domain/flightRequest';
+import { formatTripLabel } from '@aurelane/domain/legFormat';
 import { getQuoteStatus } from '@aurelane/domain/quote';
 
 import { assertRequestTransition, requireQuoteAndRequest, updateQuote, updateRequest } from './bookingRecords.js';
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
+import { mailOperations } from '../notifications/mailOperations.js';
 
 /** Returns the request to the staff queue, so that operations prices a quote again after it expired or closed. */
-export async function requestQuoteRenewal({ firestore, getCurrentTime }, caller, { quoteId }) {
-  await runTransaction(firestore, async (transaction) => {
+export async function requestQuoteRenewal(dependencies, caller, { quoteId }) {
+  const { firestore, getCurrentTime } = dependencies;
+  const reopenedRequest = await runTransaction(firestore, async (transaction) => {
     const { quote, request } = await requireQuoteAndRequest(transaction, caller.userId, quoteId);
     const currentTime = getCurrentTime();
     if (quote.renewalRequestedAt !== null) {
-      return;
+      return null;
     }
     assertRequestTransition(request, 'quoted');
     if (getQuoteStatus(quote, currentTime) === 'offered') {
@@ -26,5 +29,12 @@ export async function requestQuoteRenewal({ firestore, getCurrentTime }, caller,
       status: request.quotesExpireAt > currentTime ? 'quoted' : 'submitted',
       staffActionRequestedAt: request.staffActionRequestedAt ?? currentTime,
     });
+    return request;
   });
+  if (reopenedRequest) {
+    await mailOperations(
+      dependencies,
+      `${caller.name} asked for a new quote for ${formatTripLabel(reopenedRequest.legs)}`,
+    );
+  }
 }

@@ -1,4 +1,5 @@
 import { expandLeg, scheduleLeg } from '@aurelane/domain/leg';
+import { isExistingLocalTime } from '@aurelane/domain/localTime';
 
 import { getZoneLabel } from './zoneLabel.js';
 import { createRefusal } from '../core/errors.js';
@@ -6,6 +7,18 @@ import { createRefusal } from '../core/errors.js';
 export function buildRequestLeg(legInput) {
   const leg = expandLeg(legInput);
   return { ...leg, departZoneLabel: getZoneLabel(leg.departAt, leg.from.timeZone) };
+}
+
+export function assertEnoughSeats(seats, paxCount) {
+  if (seats < paxCount) {
+    throw createRefusal('too-few-seats', `paxCount ${paxCount} exceeds seats ${seats}`, { seats });
+  }
+}
+
+export function assertExistingLocalTime(localTime, timeZone) {
+  if (!isExistingLocalTime(localTime, timeZone)) {
+    throw createRefusal('nonexistent-local-time', `localTime ${localTime} does not exist in timeZone ${timeZone}`);
+  }
 }
 
 export function assertMinutesPerLeg(legs, minuteValues) {

@@ -1,5 +1,7 @@
 import { decodeSnapshot } from '@aurelane/domain/storedRecord';
 
+import { createRefusal } from './errors.js';
+
 export function getUserReference(firestore, userId) {
   return firestore.collection('users').doc(userId);
 }
@@ -11,6 +13,17 @@ export function getUserCollection(firestore, userId, collectionName) {
 
 export async function fetchRecord(reference) {
   return decodeSnapshot(await reference.get());
+}
+
+export function assertRecordExists(record, reference) {
+  if (!record) {
+    throw createRefusal('not-found', `Record ${reference.path} does not exist`);
+  }
+  return record;
+}
+
+export async function requireRecord(reference) {
+  return assertRecordExists(await fetchRecord(reference), reference);
 }
 
 export async function fetchRecords(query) {

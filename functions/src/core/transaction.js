@@ -1,24 +1,19 @@
 import { decodeSnapshot, encodeFields } from '@aurelane/domain/storedRecord';
 
-import { createRefusal } from './errors.js';
-import { getUserCollection } from './records.js';
+import { assertRecordExists, getUserCollection } from './records.js';
 
 function createRecordTransaction(firestore, firestoreTransaction, pendingWrites) {
   const fetchRecord = async (reference) => decodeSnapshot(await firestoreTransaction.get(reference));
 
   return {
     firestore,
+    getCollection: (userId, collectionName) => getUserCollection(firestore, userId, collectionName),
     getReference: (userId, collectionName, recordId) =>
       getUserCollection(firestore, userId, collectionName).doc(recordId),
     fetchRecord,
     fetchRecords: async (query) => (await firestoreTransaction.get(query)).docs.map(decodeSnapshot),
-    async requireRecord(reference) {
-      const record = await fetchRecord(reference);
-      if (!record) {
-        throw createRefusal('not-found', `Record ${reference.path} does not exist`);
-      }
-      return record;
-    },
+    countRecords: async (query) => (await firestoreTransaction.get(query.count())).data().count,
+    requireRecord: async (reference) => assertRecordExists(await fetchRecord(reference), reference),
     setRecord(reference, fields) {
       pendingWrites.push(() => firestoreTransaction.set(reference, encodeFields(fields)));
     },

@@ -1,5 +1,7 @@
 import { assertFlightConfirmed, requireFlight, updateFlightRecord } from './flightRecords.js';
+import { addAircraftHours } from '../aircraft/flightBookings.js';
 import { assertMinutesPerLeg } from '../booking/storedLegs.js';
+import { debitCardHours } from '../cards/tripHours.js';
 import { runTransaction } from '../core/transaction.js';
 
 export async function completeFlight({ firestore, getCurrentTime }, _caller, { userId, flightId, actualMinutes }) {
@@ -12,6 +14,10 @@ export async function completeFlight({ firestore, getCurrentTime }, _caller, { u
     assertMinutesPerLeg(flight.legs, actualMinutes);
 
     const legs = flight.legs.map((leg, legIndex) => ({ ...leg, actualMinutes: actualMinutes[legIndex] }));
+    await Promise.all([
+      debitCardHours(transaction, flight, getCurrentTime()),
+      addAircraftHours(transaction, { ...flight, legs }),
+    ]);
     updateFlightRecord(transaction, flight, { status: 'completed', legs, completedAt: getCurrentTime() });
   });
 }

@@ -1,46 +1,98 @@
-import { assertRequestTransition, requireRequest, updateRequest } from '../booking/bookingRecords.js';
-import { runTransaction } from '../core/transaction.js';
+import { formatTripLabel } from '@aurelane/domain/legFormat';
 
-function buildFlight(request, quote, { tailNumber }, currentTime) {
+import { renderQuoteInvoice } from './invoice.js';
+import { bookAircraft } from '../aircraft/flightBookings.js';
+import { assertRequestTransition, requireRequest, updateRequest } from '../booking/bookingRecords.js';
+import { getUserCollection, requireRecord } from '../core/records.js';
+import { runTransaction } from '../core/transaction.js';
+import { runTransactionWithPdf } from '../documents/issuedPdfs.js';
+import { notifyUser } from '../notifications/notifyUser.js';
+
+function buildFlight(request, quote, { tailNumber, crew, legs: legFbos }, currentTime) {
+  const { id, userId, clientName, paxCount, passengerIds, notes, emptyLegId, aircraftId } = request;
+  const { aircraftType, seats, priceCents, currency, cardHours, cardHourRows } = quote;
+  const legs = quote.legs.map((leg, legIndex) => ({
+    ...leg,
+    departureFbo: legFbos[legIndex]?.departureFbo ?? null,
+    arrivalFbo: legFbos[legIndex]?.arrivalFbo ?? null,
+    previous: {},
+  }));
   return {
-    id: request.id,
-    userId: request.userId,
-    clientName: request.clientName,
-    requestId: request.id,
-    paxCount: request.paxCount,
-    passengerIds: request.passengerIds,
-    notes: request.notes,
-    emptyLegId: request.emptyLegId,
-    aircraftId: request.aircraftId,
+    id,
+    userId,
+    clientName,
+    paxCount,
+    passengerIds,
+    notes,
+    emptyLegId,
+    aircraftId,
+    aircraftType,
+    seats,
+    priceCents,
+    currency,
+    cardHours,
+    cardHourRows,
+    requestId: id,
     quoteId: quote.id,
-    aircraftType: quote.aircraftType,
-    seats: quote.seats,
-    priceCents: quote.priceCents,
-    currency: quote.currency,
-    cardHours: quote.cardHours,
-    legs: quote.legs,
-    departAt: quote.legs[0].departAt,
-    arriveAt: quote.legs.at(-1).arriveAt,
+    legs,
+    departAt: legs[0].departAt,
+    arriveAt: legs.at(-1).arriveAt,
     tailNumber,
+    crew,
+    previous: {},
+    revision: 0,
     status: 'confirmed',
     portalConfirmed: true,
     createdAt: currentTime,
   };
 }
 
-/** A flight has the ID of its request, so a request can never produce two. */
-export async function confirmFlight({ firestore, getCurrentTime }, _caller, { userId, requestId, ...details }) {
-  await runTransaction(firestore, async (transaction) => {
-    const request = await requireRequest(transaction, userId, requestId);
-    if (request.status === 'confirmed') {
-      return;
-    }
-    assertRequestTransition(request, 'confirmed');
+/** Returns false if a simultaneous call has already created the flight. */
+async function saveFlight(transaction, flight) {
+  const request = await requireRequest(transaction, flight.userId, flight.requestId);
+  if (request.status === 'confirmed') {
+    return false;
+  }
+  assertRequestTransition(request, 'confirmed');
+  await bookAircraft(transaction, flight);
+  transaction.setRecord(transaction.getReference(flight.userId, 'flights', flight.id), flight);
+  updateRequest(transaction, request, { status: 'confirmed', staffActionRequestedAt: null });
+  return true;
+}
 
-    const quote = await transaction.requireRecord(transaction.getReference(userId, 'quotes', request.acceptedQuoteId));
-    const flight = buildFlight(request, quote, details, getCurrentTime());
-    transaction.setRecord(transaction.getReference(userId, 'flights', flight.id), flight);
-    updateRequest(transaction, request, { status: 'confirmed', staffActionRequestedAt: null });
+async function createFlight(dependencies, request, details) {
+  const { firestore, getCurrentTime } = dependencies;
+  // An accepted quote never changes, so the invoice can be rendered before the transaction.
+  const quote = await requireRecord(
+    getUserCollection(firestore, request.userId, 'quotes').doc(request.acceptedQuoteId),
+  );
+  const invoice = await renderQuoteInvoice(dependencies, quote);
+  const flight = { ...buildFlight(request, quote, details, getCurrentTime()), invoiceId: invoice?.document.id ?? null };
+
+  if (!invoice) {
+    await runTransaction(firestore, (transaction) => saveFlight(transaction, flight));
+    return;
+  }
+  await runTransactionWithPdf(dependencies, request.userId, invoice.pdf, async (transaction, attachPdf) => {
+    if (await saveFlight(transaction, flight)) {
+      attachPdf(invoice.document);
+    }
+  });
+}
+
+/** A flight has the ID of its request, so a request can never produce two. */
+export async function confirmFlight(dependencies, _caller, { userId, requestId, ...details }) {
+  const request = await requireRecord(
+    getUserCollection(dependencies.firestore, userId, 'flightRequests').doc(requestId),
+  );
+  if (request.status !== 'confirmed') {
+    assertRequestTransition(request, 'confirmed');
+    await createFlight(dependencies, request, details);
+  }
+  await notifyUser(dependencies, userId, {
+    type: 'flightConfirmed',
+    recordId: requestId,
+    body: formatTripLabel(request.legs),
   });
   return { flightId: requestId };
 }
