@@ -3,7 +3,9 @@ import { registerRootComponent } from 'expo';
 import App from './App';
 import FatalError from './src/components/FatalError';
 import { getFirebaseConfig, listMissingVariables } from './src/config/firebaseConfig';
+import { scheduleBackgroundRefresh } from './src/services/backgroundTask';
 import { createServices } from './src/services/createServices';
+import { runBackgroundRefresh } from './src/stores/backgroundRefresh';
 
 const missingVariables = listMissingVariables();
 
@@ -12,5 +14,6 @@ if (missingVariables.length > 0) {
   registerRootComponent(() => <FatalError title="This build is not configured" message={message} />);
 } else {
   const services = createServices(getFirebaseConfig());
+  scheduleBackgroundRefresh(() => runBackgroundRefresh(services));
   registerRootComponent(() => <App services={services} />);
 }

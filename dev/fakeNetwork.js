@@ -1,23 +1,33 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
-/** A network service with a switch that also disconnects `firestore`, as airplane mode would. */
-export function createFakeNetwork(firestore) {
-  const listeners = new Set();
+import { createEmitter } from './emitter';
+import { createBackendServices } from '../src/services/createBackendServices';
+
+/** The real backend services, with a `network` whose `setConnected` cuts all of them off, as airplane mode would. */
+export function createSwitchableBackend(firebaseClient) {
+  const { functions, media, ...otherServices } = createBackendServices(firebaseClient);
+  const changes = createEmitter();
   let isConnected = true;
 
+  const requireConnection =
+    (action) =>
+    (...actionArguments) =>
+      isConnected ? action(...actionArguments) : Promise.reject(new TypeError('Network request failed'));
+
   return {
-    isConnected: () => isConnected,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      listener(isConnected);
-      return () => listeners.delete(listener);
-    },
-
-    setConnected(nextIsConnected) {
-      isConnected = nextIsConnected;
-      listeners.forEach((listener) => listener(isConnected));
-      return isConnected ? enableNetwork(firestore) : disableNetwork(firestore);
+    ...otherServices,
+    functions: { callFunction: requireConnection(functions.callFunction) },
+    media: { ...media, get: requireConnection(media.get), put: requireConnection(media.put) },
+    network: {
+      subscribe(listener) {
+        listener(isConnected);
+        return changes.subscribe(listener);
+      },
+      setConnected(nextIsConnected) {
+        isConnected = nextIsConnected;
+        changes.emit(isConnected);
+        return (isConnected ? enableNetwork : disableNetwork)(firebaseClient.firestore);
+      },
     },
   };
 }

@@ -1,13 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 
-import { createBackendServices } from '../../src/services/createBackendServices';
+import { createBrowserCamera } from './browserCamera';
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+import BrowserPdfRenderer from './BrowserPdfRenderer';
+import { browserPicker } from './browserPicker';
+import BrowserSignaturePad from './BrowserSignaturePad';
 import { createEncryptedStorage } from '../../src/services/encryptedStorage';
 import { createKeyLoader } from '../../src/services/encryptionKey';
 import { createEmulatorClient, getEmulatorConfig } from '../emulatorClient';
 import { createFakeDevice } from '../fakeDevice';
-import { createFakeNetwork } from '../fakeNetwork';
-import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { createFakeFiles } from '../fakeFiles';
+import { createFakeLockHardware } from '../fakeLockHardware';
+import { createSwitchableBackend } from '../fakeNetwork';
+import { createFakePrinter } from '../fakePrinter';
+import { createFakePush } from '../fakePush';
 
 const browserSecureStore = {
   getItemAsync: async (name) => localStorage.getItem(name),
@@ -15,20 +22,28 @@ const browserSecureStore = {
 };
 
 export function createPreviewServices() {
-  const client = createEmulatorClient(getEmulatorConfig(location.hostname), browserLocalPersistence);
-  const loadKey = createKeyLoader(browserSecureStore);
-  const network = createFakeNetwork(client.firestore);
-  window.addEventListener('online', () => network.setConnected(true));
-  window.addEventListener('offline', () => network.setConnected(false));
-
+  const cameraScene = { defect: null };
   const services = {
-    ...createBackendServices(client),
+    ...createSwitchableBackend(createEmulatorClient(getEmulatorConfig(), browserLocalPersistence)),
     ...createFakeDevice((action) => console.info('Phone action:', action)),
-    storage: createEncryptedStorage(AsyncStorage, loadKey),
-    network,
+    ...createFakeLockHardware({ enrolledLevel: 'biometric' }),
+    storage: createEncryptedStorage(AsyncStorage, createKeyLoader(browserSecureStore)),
+    files: createFakeFiles(),
+    picker: browserPicker,
+    printer: createFakePrinter(),
+    push: createFakePush(),
+    Camera: createBrowserCamera(cameraScene),
     DateTimePicker: BrowserDateTimePicker,
+    PdfRenderer: BrowserPdfRenderer,
+    SignaturePad: BrowserSignaturePad,
   };
+  window.addEventListener('online', () => services.network.setConnected(true));
+  window.addEventListener('offline', () => services.network.setConnected(false));
+  document.addEventListener('visibilitychange', () =>
+    services.appState.setStatus(document.hidden ? 'background' : 'active'),
+  );
+
   // Screenshot scenes and the browser console drive the stand-ins through this global.
-  window.previewServices = services;
+  window.previewServices = { ...services, cameraScene };
   return services;
 }

@@ -10,7 +10,20 @@ import { layout, spacing } from '../styles/tokens';
  * A title and subtitle between optional leading and trailing elements. `badge` moves below the text when the row is
  * too narrow for both. A pressable row with no `badge` or `trailing` shows a chevron.
  */
-export default function ListRow({ title, subtitle, icon, tone, leading, badge, trailing, onPress, style, ...props }) {
+export default function ListRow({
+  title,
+  titleVariant = 'label',
+  subtitle,
+  footer,
+  icon,
+  tone,
+  leading,
+  badge,
+  trailing,
+  onPress,
+  style,
+  ...props
+}) {
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && { onPress: () => onPress(), shouldScale: false };
   const hasChevron = onPress && !badge && trailing === undefined;
@@ -19,10 +32,11 @@ export default function ListRow({ title, subtitle, icon, tone, leading, badge, t
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
         <View style={styles.text}>
-          <AppText variant="label" numberOfLines={3}>
+          <AppText variant={titleVariant} numberOfLines={3}>
             {title}
           </AppText>
           {Boolean(subtitle) && <AppText variant="caption">{subtitle}</AppText>}
+          {footer}
         </View>
         {badge}
       </View>

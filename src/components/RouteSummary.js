@@ -1,12 +1,13 @@
 import { formatMinutes } from '@aurelane/domain/duration';
-import { formatArrivalTime, formatDepartureTime } from '@aurelane/domain/legFormat';
+import { formatArrivalTime, formatDepartureTime, formatReplacedTimes } from '@aurelane/domain/legFormat';
 import { View } from 'react-native';
 
 import AppText from './AppText';
+import PreviousValue from './PreviousValue';
 import RouteArc from './RouteArc';
 import { layout } from '../styles/tokens';
 
-function Endpoint({ city, time, align }) {
+function Endpoint({ city, time, previousTime, align }) {
   return (
     <View style={layout.fill}>
       <AppText variant="caption" align={align} numberOfLines={1}>
@@ -17,6 +18,7 @@ function Endpoint({ city, time, align }) {
           {time}
         </AppText>
       )}
+      <PreviousValue text={previousTime} align={align} />
     </View>
   );
 }
@@ -24,6 +26,7 @@ function Endpoint({ city, time, align }) {
 /** A scheduled leg: both airport codes around the arc, with their cities and local times. */
 export default function RouteSummary({ leg, isCompact = false }) {
   const codeVariant = isCompact ? 'title' : 'display';
+  const replacedTimes = isCompact ? {} : formatReplacedTimes(leg);
   return (
     <View style={layout.tightStack}>
       <View style={layout.row}>
@@ -32,8 +35,17 @@ export default function RouteSummary({ leg, isCompact = false }) {
         <AppText variant={codeVariant}>{leg.to.code}</AppText>
       </View>
       <View style={layout.columns}>
-        <Endpoint city={leg.from.city} time={!isCompact && formatDepartureTime(leg)} />
-        <Endpoint city={leg.to.city} time={!isCompact && formatArrivalTime(leg)} align="right" />
+        <Endpoint
+          city={leg.from.city}
+          time={!isCompact && formatDepartureTime(leg)}
+          previousTime={replacedTimes.departure}
+        />
+        <Endpoint
+          city={leg.to.city}
+          time={!isCompact && formatArrivalTime(leg)}
+          previousTime={replacedTimes.arrival}
+          align="right"
+        />
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
@@ -26,10 +27,23 @@ function Backdrop(backdropProps) {
 
 /**
  * A bottom sheet that is open while it is mounted. It fits its content unless `isFullHeight` is set, in which case
- * `pinnedContent` and the title stay above the scrolling `children`.
+ * `pinnedContent` and the title stay above the scrolling `children`. Turn `isContentDraggable` off for content that
+ * has vertical gestures of its own.
  */
-export default function Sheet({ title, message, onClose, isFullHeight = false, pinnedContent, children }) {
+export default function Sheet({
+  title,
+  message,
+  onClose,
+  isFullHeight = false,
+  isContentDraggable = true,
+  pinnedContent,
+  children,
+}) {
   const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+
+  // A sheet is drawn above every screen, so it closes when a link or notification covers its own.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -71,6 +85,7 @@ export default function Sheet({ title, message, onClose, isFullHeight = false, p
         <BottomSheet
           accessible={false}
           enablePanDownToClose
+          enableContentPanningGesture={isContentDraggable}
           enableDynamicSizing={!isFullHeight}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}

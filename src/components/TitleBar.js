@@ -6,15 +6,22 @@ import { layout, spacing } from '../styles/tokens';
 
 const MAX_LARGE_TITLE_LENGTH = 18;
 
-export default function TitleBar({ title, overline, subtitle, onBack, leading, trailing }) {
-  const isCompact = Boolean(leading) || title.length > MAX_LARGE_TITLE_LENGTH;
+export default function TitleBar({
+  title,
+  titleVariant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title',
+  overline,
+  subtitle,
+  onBack,
+  leading,
+  trailing,
+}) {
   return (
     <View style={styles.bar}>
       {onBack && <IconButton icon="arrow-back" label="Back" variant="plain" onPress={onBack} style={styles.back} />}
       {leading}
       <View style={layout.fill}>
         {Boolean(overline) && <AppText variant="caption">{overline}</AppText>}
-        <AppText role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={2}>
+        <AppText role="heading" variant={titleVariant} numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -22,3 +22,16 @@ export function useUnsentMutations() {
     ({ type, status }) => status === 'refused' || (status === 'queued' && !MUTATION_DEFINITIONS[type].isSilent),
   );
 }
+
+/** Returns the progress of the file's upload, or undefined while it is not being sent. */
+export function useUploadFraction(fileId) {
+  return useStore(useSession().fileStore, (state) => state.uploadFractionsById[fileId]);
+}
+
+/** Returns the IDs of the `records` in `collectionName` that are unread and have no read receipt in the queue. */
+export function useUnreadIds(collectionName, records) {
+  const markedIds = useMutations('markRead').flatMap(({ input }) =>
+    input.collectionName === collectionName ? input.recordIds : [],
+  );
+  return records.filter(({ id, readAt }) => readAt === null && !markedIds.includes(id)).map(({ id }) => id);
+}

@@ -52,8 +52,8 @@ export function useQuery(query) {
  * Keeps one record live. Until its own listener answers, the newest copy in any loaded list is used. `status` is as
  * in `useQuery`, or "missing" when the server has no such record.
  */
-export function useRecord(path, id) {
-  const result = useQuery(id ? createRecordQuery(path, id) : null);
+export function useRecord(path, id, { isRootPath } = {}) {
+  const result = useQuery(id ? { ...createRecordQuery(path, id), isRootPath } : null);
   const isOnline = useIsOnline();
   const newestResult = useStore(useSession().queryStore, (state) => findResultWithRecord(state, path, id));
   const { records, updatedAt } = result.isLive ? result : (newestResult ?? result);

@@ -8,6 +8,7 @@ import AircraftScreen from '../screens/aircraft/AircraftScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import JetCardScreen from '../screens/jetCard/JetCardScreen';
 import MessagesScreen from '../screens/messages/MessagesScreen';
+import { useUnreadMessages } from '../screens/messages/useUnreadMessages';
 import TripsScreen from '../screens/trips/TripsScreen';
 import { colors } from '../styles/tokens';
 
@@ -22,10 +23,12 @@ const TABS = [
   { name: 'Messages', label: 'Messages', icon: 'chatbubble', component: MessagesScreen },
 ];
 
-function buildTabOptions({ label, icon }) {
+function buildTabOptions({ label, icon }, unreadCount) {
   return {
     title: label,
-    tabBarAccessibilityLabel: `${label} tab`,
+    tabBarAccessibilityLabel: unreadCount > 0 ? `${label} tab, ${unreadCount} unread` : `${label} tab`,
+    tabBarBadge: unreadCount || undefined,
+    tabBarBadgeStyle: styles.badge,
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? icon : `${icon}-outline`} tone={focused ? 'accent' : 'subdued'} size={24} />
     ),
@@ -34,6 +37,7 @@ function buildTabOptions({ label, icon }) {
 
 export default function RoleTabNavigator() {
   const { roles } = useProfile();
+  const { unreadIds } = useUnreadMessages();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
@@ -46,12 +50,18 @@ export default function RoleTabNavigator() {
       }}
     >
       {TABS.filter(({ role }) => !role || roles.includes(role)).map((tab) => (
-        <Tab.Screen key={tab.name} name={tab.name} component={tab.component} options={buildTabOptions(tab)} />
+        <Tab.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={buildTabOptions(tab, tab.name === 'Messages' ? unreadIds.length : 0)}
+        />
       ))}
     </Tab.Navigator>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: 11, lineHeight: 14, fontWeight: '500', letterSpacing: -0.2 },
+  badge: { color: colors.onAccent, fontFamily: 'System', fontSize: 11, fontWeight: '700' },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 14, fontWeight: '500', letterSpacing: -0.2 },
 });

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createAuthService } from './authService';
 import { createDatabaseService } from './databaseService';
 import { createFunctionsService } from './functionsService';
+import { createMediaStore } from './mediaStore';
 
 /** The services that need a Firebase client and no phone hardware. */
 export function createBackendServices(firebaseClient) {
@@ -10,6 +11,7 @@ export function createBackendServices(firebaseClient) {
     auth: createAuthService(firebaseClient),
     database: createDatabaseService(firebaseClient),
     functions: createFunctionsService(firebaseClient),
+    media: createMediaStore(firebaseClient),
     createId: () => randomUUID(),
   };
 }

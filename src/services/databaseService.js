@@ -1,5 +1,20 @@
 import { decodeSnapshot, encodeFields } from '@aurelane/domain/storedRecord';
-import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+
+import { createReasonError } from '../utils/reasonError';
 
 function buildTarget(firestore, { path, id, filters = [], order = [], pageSize }) {
   if (id) {
@@ -19,7 +34,49 @@ function decodeRecords(snapshot) {
 
 /** A query is `{ path, id }` for one record, or `{ path, filters, order, pageSize }` for a list. */
 export function createDatabaseService({ firestore }) {
+  // The rules deny a repeated write, so a denial is a refusal only if the record does not already show the change.
+  async function writeOnce(path, write, isAlreadyApplied) {
+    const reference = doc(firestore, path);
+    try {
+      await write(reference);
+    } catch (error) {
+      if (error.code !== 'permission-denied') {
+        throw error;
+      }
+      if (!isAlreadyApplied(decodeSnapshot(await getDocFromServer(reference)))) {
+        throw createReasonError('write-denied', `The rules denied a write to ${path}`);
+      }
+    }
+  }
+
   return {
+    async fetchRecords(recordQuery) {
+      const target = buildTarget(firestore, recordQuery);
+      return decodeRecords(await (recordQuery.id ? getDocFromServer(target) : getDocsFromServer(target)));
+    },
+
+    /** The server sets the field `timeFieldName` to its own time. */
+    createRecord: (path, fields, timeFieldName) =>
+      writeOnce(
+        path,
+        (reference) => setDoc(reference, { ...fields, [timeFieldName]: serverTimestamp() }),
+        (record) => record !== null,
+      ),
+
+    updateRecord: (path, fields) =>
+      writeOnce(
+        path,
+        (reference) => updateDoc(reference, fields),
+        () => false,
+      ),
+
+    setReadAt: (path) =>
+      writeOnce(
+        path,
+        (reference) => updateDoc(reference, { readAt: serverTimestamp() }),
+        (record) => record?.readAt !== null,
+      ),
+
     /** Calls `onRecords` only with results that the server confirmed. Returns the unsubscribe function. */
     subscribeToQuery(recordQuery, { onRecords, onDisconnect, onError }) {
       const handleSnapshot = (snapshot) => {

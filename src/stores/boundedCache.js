@@ -1,13 +1,15 @@
+import { createSerialExecutor } from '../utils/serialExecutor';
+
 const INDEX_NAME = 'index';
 
 // Android's AsyncStorage holds 6 MB in all, and cannot read back a value over about 2 MB.
-const DEFAULT_LIMITS = { maxTotalByteCount: 3_000_000, maxEntryByteCount: 1_500_000 };
+const DEFAULT_LIMITS = { maxTotalByteCount: 3_000_000, maxEntryByteCount: 1_900_000 };
 
 /** A cache in `storage` that evicts its least recently written entries, so that the queue always has space. */
 export function createBoundedCache(storage, { maxTotalByteCount, maxEntryByteCount } = DEFAULT_LIMITS) {
   const pendingValues = new Map();
   let byteCountsByKey = null;
-  let lastWrite = Promise.resolve();
+  const runSerially = createSerialExecutor();
 
   async function removeEntry(key) {
     byteCountsByKey.delete(key);
@@ -45,23 +47,18 @@ export function createBoundedCache(storage, { maxTotalByteCount, maxEntryByteCou
     await storage.setItem(INDEX_NAME, [...byteCountsByKey]);
   }
 
-  function appendWrite(write) {
-    lastWrite = lastWrite.then(write, write);
-    return lastWrite;
-  }
-
   return {
     readEntry: (key) => storage.getItem(`entries/${key}`),
 
     /** Keys for which `isPinned(key)` is true are evicted last. */
     writeEntry(key, value, isPinned = () => false) {
       pendingValues.set(key, value);
-      return appendWrite(() => flushPendingValues(isPinned));
+      return runSerially(() => flushPendingValues(isPinned));
     },
 
     clearEntries() {
       pendingValues.clear();
-      return appendWrite(() => {
+      return runSerially(() => {
         byteCountsByKey = null;
         return storage.removeAllItems();
       });

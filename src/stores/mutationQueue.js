@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { findNextMutation } from './mutationOrder';
 import { getBackoffDelay } from '../utils/backoff';
 import { logFailure } from '../utils/logFailure';
+import { createSerialExecutor } from '../utils/serialExecutor';
 
 // A sent mutation stays in memory this long, so that screens overlay it until the listener delivers its result.
 const SENT_RETENTION_MS = 10_000;
@@ -29,12 +30,8 @@ export function createMutationQueue({
   let isStopped = false;
 
   // Changes run one after another, so that storage and the store always receive them in the same order.
-  let lastChange = Promise.resolve();
-  function applyChange(change) {
-    const result = lastChange.then(restoreMutations).then(change);
-    lastChange = result.catch(() => {});
-    return result;
-  }
+  const runSerially = createSerialExecutor();
+  const applyChange = (change) => runSerially(() => restoreMutations().then(change));
 
   async function restoreMutations() {
     if (!store.getState().isRestored) {

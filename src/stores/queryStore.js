@@ -1,11 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+import { resolveQueryPath } from './queries';
 import { subscribeWithRetry } from './resilientListener';
 import { logFailure } from '../utils/logFailure';
 
 /**
  * Holds the result of each live query, by `query.key`. A result is first restored from `cache`, and then replaced by
- * each server snapshot. `query.path` is relative to the user's document unless `query.isRootPath` is set.
+ * each server snapshot.
  *
  * A result is `{ path, records, updatedAt, hasMore, isRestored, isLive, isDisconnected, errorCode }`.
  */
@@ -29,12 +30,12 @@ export function createQueryStore({ database, cache, userId }) {
   }
 
   function restartListener(listener) {
-    const { key, path, isRootPath, pageSize } = listener.query;
+    const { key, path, pageSize } = listener.query;
     const recordLimit = pageSize * listener.pageCount;
     listener.unsubscribe?.();
     listener.unsubscribe = subscribeWithRetry(
       database,
-      { ...listener.query, path: isRootPath ? path : `users/${userId}/${path}`, pageSize: recordLimit },
+      { ...resolveQueryPath(listener.query, userId), pageSize: recordLimit },
       {
         onRecords(records) {
           const result = { records, updatedAt: Date.now(), hasMore: records.length === recordLimit };

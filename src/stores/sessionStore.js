@@ -2,20 +2,31 @@ import { createStore } from 'zustand/vanilla';
 
 import { createUserSession } from './userSession';
 import { logFailure } from '../utils/logFailure';
+import { buildSignedOutTimeline } from '../utils/widgetTimeline';
 
 const LAST_USER_ID_NAME = 'lastUserId';
+
+/** Clears what the app shows or leaves outside its own window. */
+function clearDeviceState({ push, sharing }) {
+  return Promise.all([push.setBadge(0), push.unregister(), sharing.deleteTemporaryFiles()]);
+}
 
 /** Tracks who is signed in. `session` holds that user's stores, and is null when nobody is. */
 export function createSessionStore(services) {
   const { auth, storage } = services;
   const store = createStore(() => ({ isRestored: false, session: null, signOutReason: null }));
+  let hasAuthReportedNoUser = false;
 
   async function closeSession({ shouldDiscardUnsent = false, reason = null } = {}) {
     const { session } = store.getState();
     if (session) {
       session.stopSession();
       store.setState({ session: null, signOutReason: reason });
-      await Promise.all([storage.removeItem(LAST_USER_ID_NAME), session.clearStoredData({ shouldDiscardUnsent })]);
+      await Promise.all([
+        storage.removeItem(LAST_USER_ID_NAME),
+        session.clearStoredData({ shouldDiscardUnsent }),
+        clearDeviceState(services),
+      ]);
     }
   }
 
@@ -30,10 +41,24 @@ export function createSessionStore(services) {
     }
     closeSession().catch(logFailure('Session cleanup'));
     if (userId) {
-      const session = createUserSession(services, userId, () => signOut({ reason: 'account-inactive' }));
+      // A user who follows "no user" has just entered credentials, and need not unlock as well.
+      const session = createUserSession(services, {
+        userId,
+        isFreshSignIn: hasAuthReportedNoUser,
+        onSignOutRequired: (reason) => signOut({ reason }),
+      });
       store.setState({ session, signOutReason: null });
       storage.setItem(LAST_USER_ID_NAME, userId).catch(logFailure('Session write'));
     }
+  }
+
+  function handleAuthUser(userId) {
+    if (userId === null) {
+      hasAuthReportedNoUser = true;
+      // This also runs at a signed-out launch, because an iOS widget has no layout until the app publishes one.
+      services.widget.updateWidget(buildSignedOutTimeline(Date.now())).catch(logFailure('Widget update'));
+    }
+    switchUser(userId);
   }
 
   return {
@@ -45,6 +70,7 @@ export function createSessionStore(services) {
       let isStopped = false;
       let unsubscribeFromAuth;
 
+      services.sharing.deleteTemporaryFiles().catch(logFailure('Temporary file cleanup'));
       storage
         .getItem(LAST_USER_ID_NAME)
         .catch(logFailure('Session read'))
@@ -52,7 +78,7 @@ export function createSessionStore(services) {
           if (!isStopped) {
             switchUser(lastUserId ?? null);
             store.setState({ isRestored: true });
-            unsubscribeFromAuth = auth.subscribeToUserId(switchUser);
+            unsubscribeFromAuth = auth.subscribeToUserId(handleAuthUser);
           }
         });
 

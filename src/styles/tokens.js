@@ -14,6 +14,7 @@ export const colors = {
   success: '#34C97E',
   info: '#6AA9E9',
   danger: '#F07878',
+  charter: '#2B4666',
   sky: '#141A30',
   paper: '#F7F6F1',
   scrim: 'rgba(10, 10, 15, 0.85)',

@@ -1,3 +1,7 @@
+import { formatShortDate } from '@aurelane/domain/dateFormat';
+import { MAX_FILE_BYTE_COUNT, MAX_PASSENGER_COUNT } from '@aurelane/domain/limits';
+import { formatByteCount } from '@aurelane/domain/media';
+
 const UNREACHABLE_MESSAGE = 'We couldn’t reach Aurelane. Check your connection and try again.';
 const UNKNOWN_REASON_MESSAGE = 'We couldn’t do that. Your concierge can help.';
 
@@ -31,6 +35,37 @@ const MESSAGES_BY_REASON = {
   'quote-closed': 'This quote is no longer available.',
   'quote-already-accepted': 'You have already accepted this quote. Cancel the request to release it.',
   'quote-still-open': 'This quote is still open. Check the date and time on your phone.',
+  'too-few-seats': ({ seats }) => `This aircraft seats ${seats}.`,
+  'flight-closed': 'This flight can no longer be changed here. Please call your concierge.',
+
+  'unlock-failed': 'We signed you out after three failed tries to unlock. Anything waiting to send is kept.',
+  'device-lock-removed': 'This phone no longer has a passcode, so please sign in again.',
+  'lock-unreadable': 'We couldn’t check your lock setting, so please sign in again.',
+
+  'passenger-limit': `An account holds at most ${MAX_PASSENGER_COUNT} passengers. Delete one to add another.`,
+  'passenger-not-found': 'A passenger named here has been deleted from your list.',
+  'passenger-on-trip': ({ route, departLocalTime }) =>
+    `This passenger is on ${route} on ${formatShortDate(departLocalTime)}. Take them off that flight, or cancel the request, first.`,
+
+  'file-too-large': `That file is over the ${formatByteCount(MAX_FILE_BYTE_COUNT)} limit.`,
+  'file-type-unsupported': 'Only PDFs and photos can be sent.',
+  'file-missing': 'This file is no longer on your phone. Discard it and add it again.',
+
+  'insufficient-card-hours': 'Your card does not have enough hours for this trip.',
+  'card-expires-before-trip': 'Your card expires before this trip.',
+  'plan-unavailable': 'That plan is no longer offered. Please choose another.',
+  'purchase-in-progress': 'You have a signed purchase waiting for payment. Finish or cancel it first.',
+  'terms-changed': 'The agreement has changed. Please read it again before you sign.',
+  'signature-invalid': 'We couldn’t read that signature. Clear it and sign again.',
+  'contract-not-signed': 'Please sign the agreement before you pay.',
+  'card-already-paid': 'This card is already paid for.',
+  'payment-in-progress': 'A payment for this card is under way. Your concierge can cancel it.',
+  'empty-leg-unavailable': 'This empty leg has been taken or withdrawn.',
+
+  'aircraft-unavailable': ({ kind, startDate }) =>
+    `Your aircraft is ${kind === 'maintenance' ? 'in maintenance' : 'already booked'} from ${formatShortDate(startDate)}.`,
+  'date-in-past': 'That date has passed.',
+  'calendar-denied': 'Allow calendar access in Settings to add this flight.',
 };
 
 /** Returns text for the user. A library's own `error.message` is never shown. */

@@ -1,7 +1,8 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 
 import { createPhone, createPhoneServices } from './testPhone';
+import { expectText, pressButton, signInWithPassword } from './userActions';
 import App from '../../App';
 import testAccounts from '../../dev/testAccounts.json';
 
@@ -27,7 +28,7 @@ export async function launchApp({ phone = createPhone(), isConnected = true, pre
     await services.network.setConnected(false);
   }
   await prepareServices?.(services);
-  runningApp = { client, view: render(<App services={services} />) };
+  runningApp = { client, services, view: render(<App services={services} />) };
   return { phone, services };
 }
 
@@ -40,6 +41,29 @@ export async function launchSignedIn(account, { prepareServices, ...options } = 
       await prepareServices?.(services);
     },
   });
-  await screen.findByText('Schedule a flight');
+  await expectText('Schedule a flight');
   return app;
+}
+
+/** Signs in on a phone with biometrics, and turns the lock on from the setup prompt. */
+export async function launchWithLock(account) {
+  const app = await launchApp({ phone: createPhone({ enrolledLevel: 'biometric' }) });
+  await signInWithPassword(account.email);
+  await pressButton('Turn on the lock');
+  await expectText('Schedule a flight');
+  app.phone.biometrics.promptCount = 0;
+  return app;
+}
+
+export function setConnected(isConnected) {
+  return act(() => runningApp.services.network.setConnected(isConnected));
+}
+
+export function setAppStatus(status) {
+  return act(async () => runningApp.services.appState.setStatus(status));
+}
+
+export async function leaveAndReturn() {
+  await setAppStatus('background');
+  await setAppStatus('active');
 }

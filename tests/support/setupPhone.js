@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { configure } from '@testing-library/react-native';
+import XMLHttpRequest from 'xhr2';
 
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
@@ -10,6 +11,9 @@ jest.mock('expo-crypto', () => {
   const { randomFillSync, randomUUID } = require('node:crypto');
   return { getRandomValues: randomFillSync, randomUUID };
 });
+
+// React Native's own XMLHttpRequest needs its native networking module.
+globalThis.XMLHttpRequest = XMLHttpRequest;
 
 configure({ asyncUtilTimeout: 30_000 });
 

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createSampleSignature } from './featureBuilders';
+import { fetchUserRecords } from './server';
 import testAccounts from '../../dev/testAccounts.json';
 
 /** Waits for an enabled control and presses it. A sheet renders after its screen, so the last match is on top. */
@@ -50,6 +52,69 @@ export async function openRequest(name) {
   await openTab('Trips');
   await pressControl('tab', 'Requests');
   await pressButton(name);
+}
+
+export async function openSettings() {
+  await pressButton('Account');
+  await pressButton('Profile Settings');
+}
+
+async function chooseDate(label, localDate) {
+  await pressButton(label);
+  await fillField(`${label} picker`, `${localDate}T12:00`);
+  await pressButton('Done');
+}
+
+export async function enterPassenger({
+  fullName = 'Sofia Lindqvist',
+  dob = '1996-02-27',
+  weight = '58',
+  idNumber = 'L44710417',
+} = {}) {
+  await fillField('Full name', fullName);
+  await chooseDate('Date of birth', dob);
+  await fillField('Weight', weight);
+  await fillField('ID number', idNumber);
+  await chooseDate('Expiry date', '2099-01-01');
+}
+
+export async function openScanner() {
+  await pressButton('Passengers');
+  await pressButton(/James Whitmore/);
+  await pressButton('Scan passport');
+}
+
+export async function takePhoto(expectedThumbnailName) {
+  await pressButton('Take photo');
+  await screen.findByLabelText(expectedThumbnailName);
+}
+
+export async function drawSignature(strokeLength) {
+  const strokes = [
+    [
+      { x: 0, y: 0 },
+      { x: strokeLength, y: 0 },
+    ],
+  ];
+  fireEvent(await screen.findByLabelText('Signature pad'), 'change', { strokes, pngBase64: createSampleSignature() });
+}
+
+let clockSpy;
+afterEach(() => clockSpy?.mockRestore());
+
+/** Moves the phone's clock, and not the server's, until the test ends or the returned spy is restored. */
+export function shiftClock(offsetMs) {
+  const getRealTime = Date.now;
+  clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + offsetMs);
+  return clockSpy;
+}
+
+export function expectRecords(account, collectionName, expectedRecords) {
+  return waitFor(async () => expect(await fetchUserRecords(account, collectionName)).toMatchObject(expectedRecords));
+}
+
+export function expectNoText(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).map(({ props }) => props.children)).toEqual([]));
 }
 
 export async function expectText(text) {

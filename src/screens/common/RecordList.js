@@ -4,13 +4,14 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import QueryFallback from './QueryFallback';
 import Footnote from '../../components/Footnote';
+import KeyboardSafeView from '../../components/KeyboardSafeView';
 import RowGroupItem from '../../components/RowGroupItem';
 import { useIsOnline } from '../../context/queryHooks';
 import { spacing } from '../../styles/tokens';
 
 const getItemId = (item) => item.id;
 
-function PagingFooter() {
+export function PagingFooter() {
   const isOnline = useIsOnline();
   return isOnline ? (
     <ActivityIndicator aria-label="Loading more" />
@@ -19,19 +20,7 @@ function PagingFooter() {
   );
 }
 
-/**
- * A virtualized list of a query `result`, with its loading, error and `empty` states, that pages on scroll. `items`
- * replaces the result's records when a screen filters or extends them. Items of shape "row" form one card.
- */
-export default function RecordList({
-  result,
-  items = result.records,
-  renderItem,
-  shape = 'card',
-  header,
-  footer,
-  empty,
-}) {
+function ListBody({ result, items = result.records, renderItem, shape = 'card', header, footer, empty }) {
   if (items.length === 0) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.fallback]}>
@@ -64,6 +53,20 @@ export default function RecordList({
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListFooterComponent={<View style={styles.cardGap}>{result.hasMore ? <PagingFooter /> : footer}</View>}
     />
+  );
+}
+
+/**
+ * A virtualized list of a query `result`, with its loading, error and `empty` states, that pages on scroll. `items`
+ * replaces the result's records when a screen filters or extends them. Items of shape "row" form one card. `header`
+ * scrolls with them, and `pinnedHeader` stays mounted in every state, as a search field must.
+ */
+export default function RecordList({ pinnedHeader, ...listProps }) {
+  return (
+    <KeyboardSafeView>
+      {pinnedHeader && <View style={[styles.content, styles.header]}>{pinnedHeader}</View>}
+      <ListBody {...listProps} />
+    </KeyboardSafeView>
   );
 }
 

@@ -1,20 +1,15 @@
 import { formatTripDate } from '@aurelane/domain/dateFormat';
-import { formatTimeDifference } from '@aurelane/domain/legFormat';
-import { formatPrice } from '@aurelane/domain/money';
-import { joinDetails } from '@aurelane/domain/text';
-import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Fragment } from 'react';
 
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import FlightActions from './FlightActions';
+import FlightBooking from './FlightBooking';
+import FlightLegCard from './FlightLegCard';
+import FlightPassengers from './FlightPassengers';
+import TravelDay from './TravelDay';
 import FlightStatusChip from '../../components/FlightStatusChip';
 import Notice from '../../components/Notice';
-import RouteSummary from '../../components/RouteSummary';
-import ValueRow from '../../components/ValueRow';
 import { useRecord } from '../../context/queryHooks';
-import { layout } from '../../styles/tokens';
-import ConciergeCard from '../common/ConciergeCard';
-import QueryFallback from '../common/QueryFallback';
+import FallbackScreen from '../common/FallbackScreen';
 import Screen from '../common/Screen';
 import { useCurrentTime } from '../common/useCurrentTime';
 
@@ -24,11 +19,7 @@ export default function FlightDetailScreen({ route }) {
   const flight = result.record;
 
   if (!flight) {
-    return (
-      <Screen title="Flight">
-        <QueryFallback result={result} />
-      </Screen>
-    );
+    return <FallbackScreen title="Flight" result={result} />;
   }
   return (
     <Screen
@@ -40,24 +31,15 @@ export default function FlightDetailScreen({ route }) {
       {flight.status === 'cancelled' && (
         <Notice tone="danger" title="This flight was cancelled" message={flight.cancelReason} />
       )}
-      {flight.legs.map((leg) => (
-        <Card key={leg.departAt} isHighlighted={flight.status === 'confirmed'}>
-          {flight.legs.length > 1 && (
-            <AppText variant="section">{formatTripDate(leg.departLocalTime, currentTime)}</AppText>
-          )}
-          <RouteSummary leg={leg} />
-          <Divider bold />
-          <View style={layout.wrappingSpreadRow}>
-            <AppText variant="caption">{joinDetails(flight.aircraftType, flight.tailNumber)}</AppText>
-            <AppText variant="caption">{formatTimeDifference(leg)}</AppText>
-          </View>
-        </Card>
+      {flight.legs.map((leg, legIndex) => (
+        <Fragment key={legIndex}>
+          <FlightLegCard flight={flight} leg={leg} currentTime={currentTime} />
+          {legIndex === 0 && <FlightActions flight={flight} />}
+          {flight.status === 'confirmed' && <TravelDay flight={flight} leg={leg} />}
+        </Fragment>
       ))}
-      <Card>
-        <ValueRow label="Passengers" value={flight.paxCount} />
-        <ValueRow label="Price" value={formatPrice(flight.priceCents, flight.currency)} />
-      </Card>
-      <ConciergeCard />
+      <FlightPassengers flight={flight} currentTime={currentTime} />
+      <FlightBooking flight={flight} />
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
-import { formatDaysAhead, formatTripDate } from '@aurelane/domain/dateFormat';
-import { findNextLeg } from '@aurelane/domain/flight';
-import { convertInstantToLocalDate, countDaysBetween } from '@aurelane/domain/localTime';
+import { formatTripDate } from '@aurelane/domain/dateFormat';
+import { listRemainingLegs } from '@aurelane/domain/tripPhase';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
@@ -8,19 +7,23 @@ import SummaryFallback from './SummaryFallback';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import RouteSummary from '../../components/RouteSummary';
-import StatusChip from '../../components/StatusChip';
 import { useQuery } from '../../context/queryHooks';
-import { createUpcomingFlightsQuery } from '../../stores/queries';
+import { createJustCompletedQuery, createUpcomingFlightsQuery } from '../../stores/queries';
 import { layout } from '../../styles/tokens';
 import { useOpenTab } from '../common/useOpenTab';
+import { PhaseChip, PhaseLine } from '../flightDetail/LegPhase';
 
 export default function NextFlightCard({ currentTime }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const result = useQuery(createUpcomingFlightsQuery(currentTime));
-  const next = findNextLeg(result.records, currentTime);
+  const [completedFlight] = useQuery(createJustCompletedQuery(currentTime)).records;
+  const { flight, leg } = listRemainingLegs(result.records, currentTime)[0] ?? {
+    flight: completedFlight,
+    leg: completedFlight?.legs.at(-1),
+  };
 
-  if (!next) {
+  if (!flight) {
     return (
       <SummaryFallback
         result={result}
@@ -31,15 +34,14 @@ export default function NextFlightCard({ currentTime }) {
       />
     );
   }
-  const { flight, leg } = next;
-  const dayCount = countDaysBetween(convertInstantToLocalDate(currentTime, leg.from.timeZone), leg.departLocalTime);
   return (
     <Card isHighlighted onPress={() => navigation.navigate('FlightDetail', { flightId: flight.id })}>
       <View style={layout.wrappingSpreadRow}>
-        <AppText variant="section">Next flight · {formatTripDate(leg.departLocalTime, currentTime)}</AppText>
-        <StatusChip tone="success" label={formatDaysAhead(Math.max(0, dayCount))} />
+        <AppText variant="section">{`${flight === completedFlight ? 'Last' : 'Next'} flight · ${formatTripDate(leg.departLocalTime, currentTime)}`}</AppText>
+        <PhaseChip flight={flight} leg={leg} currentTime={currentTime} />
       </View>
       <RouteSummary leg={leg} />
+      <PhaseLine flight={flight} leg={leg} currentTime={currentTime} />
     </Card>
   );
 }

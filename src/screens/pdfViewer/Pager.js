@@ -10,7 +10,7 @@ import { getPageFrame } from './pageFrame';
 import PageSlide from './PageSlide';
 import PageTouchArea from './PageTouchArea';
 import { useMarkupGesture } from './useMarkupGesture';
-import { usePanGesture } from './usePanGesture';
+import { usePagePan } from './usePagePan';
 import { useZoom } from './useZoom';
 import { useZoomedRegion } from './useZoomedRegion';
 import { createPdfPageStore, getAdjacentPageNumbers } from '../../utils/pdfPageStore';
@@ -32,7 +32,7 @@ export default function Pager({
   const page = pages[pageNumber];
   const frame = useMemo(() => getPageFrame(viewport, page), [viewport, page]);
   const { zoom, pinchGesture, doubleTapGesture } = useZoom(frame, pageNumber);
-  const { scrollPosition, panGesture } = usePanGesture({ frame, zoom, pageNumber, pageCount, onSelectPage });
+  const { scrollPosition, panGesture } = usePagePan({ frame, zoom, pageNumber, pageCount, onSelectPage });
   const zoomedRegion = useZoomedRegion(frame, zoom, pageNumber);
 
   const { width, height, scale: pixelRatio } = useWindowDimensions();

@@ -1,6 +1,7 @@
 import { getQuoteStatus } from '@aurelane/domain/quote';
 import { StyleSheet, View } from 'react-native';
 
+import CardCoverageNote from './CardCoverageNote';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import FieldError from '../../components/FieldError';
@@ -18,6 +19,7 @@ export default function QuoteActions({ quote, currentTime, onAccept, onDecline }
 
   return (
     <>
+      {isOffered && <CardCoverageNote quote={quote} currentTime={currentTime} />}
       <View style={layout.columns}>
         {isOffered ? (
           <Button

@@ -1,14 +1,14 @@
 import { formatCountdown, formatMinutes } from '@aurelane/domain/duration';
 import { formatHours } from '@aurelane/domain/hours';
 import { formatArrivalTime } from '@aurelane/domain/legFormat';
-import { formatPrice } from '@aurelane/domain/money';
-import { getQuoteStatus } from '@aurelane/domain/quote';
+import { formatTripPrice, getQuoteStatus } from '@aurelane/domain/quote';
 import { formatCount, joinDetails } from '@aurelane/domain/text';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import CardHourRows from '../../components/CardHourRows';
 import Figure from '../../components/Figure';
 import StatusChip from '../../components/StatusChip';
 import { layout } from '../../styles/tokens';
@@ -47,7 +47,7 @@ export default function QuoteCard({ quote, request, currentTime, children }) {
       </View>
       <Divider bold />
       <View style={layout.spreadRow}>
-        <Figure label="Price" value={formatPrice(quote.priceCents, quote.currency)} />
+        <Figure label="Price" value={formatTripPrice(quote)} />
         {quote.cardHours !== null && (
           <Figure label="From your card" value={formatHours(quote.cardHours)} tone="accent" align="right" />
         )}
@@ -58,6 +58,7 @@ export default function QuoteCard({ quote, request, currentTime, children }) {
             {`${formatMinutes(leg.flightMinutes)} to ${leg.to.code}, landing ${formatArrivalTime(leg)}`}
           </AppText>
         ))}
+        <CardHourRows rows={quote.cardHourRows} />
       </View>
       {children}
     </Card>

@@ -39,7 +39,7 @@ export default function QuoteList({ request, currentTime }) {
           )}
         </QuoteCard>
       ))}
-      {quoteToAccept && (
+      {quoteToAccept && isChoosing && (
         <AcceptQuoteSheet quote={quoteToAccept} currentTime={currentTime} onClose={() => setQuoteToAccept(null)} />
       )}
       {quoteToDecline && (

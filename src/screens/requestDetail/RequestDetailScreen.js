@@ -9,9 +9,10 @@ import { useQueuedRequests } from './useQueuedRequests';
 import Button from '../../components/Button';
 import ProgressSteps from '../../components/ProgressSteps';
 import { useRecord } from '../../context/queryHooks';
-import QueryFallback from '../common/QueryFallback';
+import FallbackScreen from '../common/FallbackScreen';
 import Screen from '../common/Screen';
 import { useCurrentTime } from '../common/useCurrentTime';
+import PermissionNotice from '../notifications/PermissionNotice';
 import MutationCard from '../unsentChanges/MutationCard';
 
 const COUNTDOWN_INTERVAL_MS = 1000;
@@ -26,11 +27,7 @@ export default function RequestDetailScreen({ navigation, route }) {
   const request = result.record ?? queuedRequest;
 
   if (!request) {
-    return (
-      <Screen title="Request">
-        <QueryFallback result={result} />
-      </Screen>
-    );
+    return <FallbackScreen title="Request" result={result} />;
   }
   if (request.unsentMutation) {
     return (
@@ -53,6 +50,7 @@ export default function RequestDetailScreen({ navigation, route }) {
     >
       <RequestSummary request={request} currentTime={currentTime} />
       <RequestStageNotice stage={stage} declineReason={request.declineReason} />
+      {stage === 'submitted' && <PermissionNotice />}
       <QuoteList request={request} currentTime={currentTime} />
     </Screen>
   );

@@ -9,12 +9,14 @@ import Sheet from '../../components/Sheet';
 import { useIsOnline } from '../../context/queryHooks';
 import OperationSheet from '../common/OperationSheet';
 import { useConcierge } from '../common/useConcierge';
+import { buildTripReference, useAskAbout } from '../messages/recordReferences';
 import { buildRepeatDraft } from '../requestFlight/requestDrafts';
 
 export default function RequestMenu({ request }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { callConcierge } = useConcierge();
+  const askAbout = useAskAbout();
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
   const closeAndRun = (action) => () => {
@@ -33,6 +35,11 @@ export default function RequestMenu({ request }) {
       {openSheetName === 'menu' && (
         <Sheet title="This request" onClose={closeSheet}>
           <RowGroup>
+            <ListRow
+              icon="chatbubble-outline"
+              title="Ask about this"
+              onPress={closeAndRun(() => askAbout(buildTripReference('request', request)))}
+            />
             <ListRow icon="call-outline" title="Call your concierge" onPress={closeAndRun(callConcierge)} />
             <ListRow
               icon="repeat"

@@ -1,7 +1,7 @@
 import { getAirport } from '@aurelane/domain/airports';
 import { formatClockTime, formatTripDate } from '@aurelane/domain/dateFormat';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import DepartureSheet from './DepartureSheet';
 import AppText from '../../components/AppText';
@@ -26,12 +26,12 @@ export default function DepartureField({ label, leg, previousLeg, errors, onChan
 
   return (
     <View style={[layout.fill, layout.tightStack]}>
-      <Card onPress={() => setIsEditing(true)} style={[layout.tightStack, errorMessage && fieldStyles.invalid]}>
+      <Card onPress={() => setIsEditing(true)} style={[styles.card, errorMessage && fieldStyles.invalid]}>
         <AppText variant="section">{label}</AppText>
         <AppText variant="heading" tone={departLocalTime ? 'default' : 'subdued'}>
           {departLocalTime ? formatTripDate(departLocalTime, currentTime) : 'Add date'}
         </AppText>
-        <AppText variant="caption">
+        <AppText variant="caption" style={styles.time}>
           {departLocalTime ? `${formatClockTime(departLocalTime)} ${zoneName}` : `In ${zoneName}`}
         </AppText>
       </Card>
@@ -51,3 +51,8 @@ export default function DepartureField({ label, leg, previousLeg, errors, onChan
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { ...layout.tightStack, flexGrow: 1 },
+  time: { fontSize: 12 },
+});

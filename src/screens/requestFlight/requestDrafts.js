@@ -35,6 +35,13 @@ export function buildRepeatDraft({ legs, paxCount, passengerIds, notes, aircraft
   };
 }
 
+export function buildReturnDraft(trip) {
+  return {
+    ...buildRepeatDraft(trip),
+    legs: [{ fromIdent: trip.legs.at(-1).toIdent, toIdent: trip.legs[0].fromIdent }],
+  };
+}
+
 export function appendLeg(legs) {
   return [...legs, { ...EMPTY_LEG, fromIdent: legs.at(-1).toIdent }];
 }

@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { buildFormValues, conformLegs } from './requestDrafts';
 import { useServices } from '../../context/ServicesContext';
+import { usePassengers } from '../passengers/usePassengers';
 
 // The schema is built for each validation, because the two-hour limit moves while the form is open.
 function resolveSubmission(...resolverArguments) {
@@ -14,7 +15,16 @@ function resolveSubmission(...resolverArguments) {
 
 export function useRequestForm(draft) {
   const { createId } = useServices();
-  const [defaultValues] = useState(() => buildFormValues(draft, draft.requestId ?? createId()));
+  const passengersResult = usePassengers();
+  const [defaultValues] = useState(() => {
+    // An earlier trip may name someone who has since been deleted.
+    const isSaved = (passengerId) =>
+      passengersResult.status !== 'ready' || passengersResult.records.some(({ id }) => id === passengerId);
+    return buildFormValues(
+      { ...draft, passengerIds: draft.passengerIds?.filter(isSaved) },
+      draft.requestId ?? createId(),
+    );
+  });
   const [tripType, setTripType] = useState(() => getTripType(defaultValues.legs));
   // The legs after the first are kept for each trip type, so that switching tabs and back loses nothing.
   const [laterLegsByTripType, setLaterLegsByTripType] = useState({});

@@ -5,10 +5,12 @@ import SegmentTabs from '../../components/SegmentTabs';
 import { useProfile } from '../../context/queryHooks';
 import AccountButton from '../common/AccountButton';
 import Screen from '../common/Screen';
+import EmptyLegList from '../emptyLegs/EmptyLegList';
 
 const SEGMENTS = [
   { value: 'flights', label: 'Flights', List: FlightLog },
   { value: 'requests', label: 'Requests', List: RequestList },
+  { value: 'emptyLegs', label: 'Empty legs', List: EmptyLegList, role: 'member' },
 ];
 
 export default function TripsScreen({ navigation, route }) {

@@ -8,6 +8,8 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ConfirmationSheet from '../../components/ConfirmationSheet';
 import ListRow from '../../components/ListRow';
+import TransferProgress from '../../components/TransferProgress';
+import { useUploadFraction } from '../../context/mutationHooks';
 import { useIsOnline } from '../../context/queryHooks';
 import { useSession } from '../../context/SessionContext';
 import { layout, sizes, spacing } from '../../styles/tokens';
@@ -21,7 +23,8 @@ export default function MutationCard({ mutation, isBlocked = false, onDiscarded 
   const { mutationQueue } = useSession();
   const isOnline = useIsOnline();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { editRoute, ...rowProps } = describeMutation(mutation);
+  const { editRoute, fileId, ...rowProps } = describeMutation(mutation);
+  const uploadFraction = useUploadFraction(fileId);
   const retry = useToastAction(() => mutationQueue.retryMutation(mutation.id));
   const discard = useToastAction(async () => {
     setIsConfirmingDiscard(false);
@@ -32,6 +35,7 @@ export default function MutationCard({ mutation, isBlocked = false, onDiscarded 
   return (
     <Card>
       <ListRow {...rowProps} badge={<MutationChip status={mutation.status} />} style={styles.row} />
+      {uploadFraction !== undefined && <TransferProgress label="Uploading" fraction={uploadFraction} />}
       {mutation.refusal && <AppText tone="danger">{getErrorMessage(mutation.refusal)}</AppText>}
       {isBlocked && <AppText variant="caption">This waits for a change above that wasn’t sent.</AppText>}
       <View style={layout.chipRow}>

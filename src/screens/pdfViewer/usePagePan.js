@@ -14,7 +14,7 @@ const PAGE_TURN_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
  * Returns the one-finger gesture that pans a zoomed page and turns an unzoomed one. `scrollPosition` is the
  * fractional page number at the centre of the viewport.
  */
-export function usePanGesture({ frame, zoom, pageNumber, pageCount, onSelectPage }) {
+export function usePagePan({ frame, zoom, pageNumber, pageCount, onSelectPage }) {
   const scrollPosition = useSharedValue(pageNumber);
 
   useEffect(() => {

@@ -1,0 +1,37 @@
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import { usePushPermission } from '../../context/PushPermissionContext';
+import { useServices } from '../../context/ServicesContext';
+import { useToastAction } from '../common/useAction';
+
+/** Asks for the notification permission where its use is evident. With `shouldShowDenial`, it also explains a denial. */
+export default function PermissionNotice({ shouldShowDenial = false }) {
+  const { linking } = useServices();
+  const { permission, requestPermission } = usePushPermission();
+  const request = useToastAction(requestPermission);
+  const openSettings = useToastAction(linking.openSettings);
+
+  if (permission === 'undetermined') {
+    return (
+      <Notice
+        tone="accent"
+        icon="notifications"
+        message="Quotes expire within hours. We can tell you the moment one arrives."
+      >
+        <Button label="Turn on notifications" variant="outline" onPress={request.runAction} />
+      </Notice>
+    );
+  }
+  return (
+    permission === 'denied' &&
+    shouldShowDenial && (
+      <Notice
+        tone="accent"
+        icon="notifications-off"
+        message="Notifications are off in your phone’s settings, so updates appear only in the app."
+      >
+        <Button label="Open Settings" variant="outline" onPress={openSettings.runAction} />
+      </Notice>
+    )
+  );
+}

@@ -1,0 +1,59 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { rethrowAsDeviceError } from './deviceError';
+import { deleteIfExists } from './temporaryFiles';
+import { buildFileName } from '../utils/fileNames';
+
+const SHARED_DIRECTORY_NAME = 'Shared';
+// The directories in which this app and its native modules leave unencrypted files.
+const TEMPORARY_DIRECTORY_NAMES = [
+  SHARED_DIRECTORY_NAME,
+  'Camera',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
+
+async function shareFile({ title, contentType, bytes }) {
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, buildFileName(title, contentType));
+  file.create({ intermediates: true, overwrite: true });
+  file.write(bytes);
+  // The receiving app may read the file after this resolves, so it is deleted at the next launch or sign-out.
+  await shareAsync(file.uri, { mimeType: contentType, dialogTitle: title });
+}
+
+function pickDirectory() {
+  return Directory.pickDirectoryAsync().catch((error) => {
+    if (/cancel/i.test(error.code)) {
+      return null;
+    }
+    throw error;
+  });
+}
+
+async function saveFile({ title, contentType, bytes }) {
+  const directory = await pickDirectory();
+  if (!directory) {
+    return false;
+  }
+  const existingNames = directory.list().map((entry) => entry.name);
+  let copyNumber = 1;
+  while (existingNames.includes(buildFileName(title, contentType, copyNumber))) {
+    copyNumber += 1;
+  }
+  directory.createFile(buildFileName(title, contentType, copyNumber), contentType).write(bytes);
+  return true;
+}
+
+export const sharingService = {
+  shareFile: (file) => shareFile(file).catch(rethrowAsDeviceError),
+
+  /** Resolves with false if the user cancels. It never replaces an existing file. */
+  saveFile: (file) => saveFile(file).catch(rethrowAsDeviceError),
+
+  async deleteTemporaryFiles() {
+    TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
+  },
+};

@@ -1,0 +1,28 @@
+import { maskPassengerFields } from '@aurelane/domain/passenger';
+
+export const PASSENGER_MUTATION_TYPES = ['createPassenger', 'updatePassenger', 'deletePassenger', 'uploadScan'];
+
+function applyMutation(passenger, { type, input, status }) {
+  switch (type) {
+    case 'createPassenger':
+      return passenger ?? { ...maskPassengerFields(input.fields), id: input.passengerId, hasScan: false };
+    case 'updatePassenger':
+      return passenger && { ...passenger, ...maskPassengerFields(input.fields) };
+    case 'uploadScan':
+      return passenger && { ...passenger, hasScan: passenger.hasScan || status === 'queued' };
+    default:
+      return status === 'refused' ? passenger : undefined;
+  }
+}
+
+/** Returns `records` as they will be after `mutations`. A passenger with an unsent change has `unsentStatus`. */
+export function overlayPassengers(records, mutations) {
+  const passengersById = new Map(records.map((record) => [record.id, record]));
+  for (const mutation of mutations) {
+    const { passengerId } = mutation.input;
+    const passenger = applyMutation(passengersById.get(passengerId), mutation);
+    const hasNewStatus = passenger && mutation.status !== 'sent' && passenger.unsentStatus !== 'refused';
+    passengersById.set(passengerId, hasNewStatus ? { ...passenger, unsentStatus: mutation.status } : passenger);
+  }
+  return [...passengersById.values()].filter(Boolean);
+}
