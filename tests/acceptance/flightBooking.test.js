@@ -23,6 +23,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  shiftClock,
   signInWithPassword,
 } from '../support/userActions';
 
@@ -151,10 +152,9 @@ describe('quotes', () => {
     await openRequest(/Quotes ready/);
     await expectText(/^2\d min left$/);
 
-    const realNow = Date.now;
-    const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + HOUR_MS);
+    shiftClock(30 * MINUTE_MS);
 
-    await expectText('Expired').finally(() => clock.mockRestore());
+    await expectText('Expired');
   });
 
   it('asks operations again after expiry', async () => {
