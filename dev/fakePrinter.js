@@ -1,4 +1,5 @@
-import { PDFDocument } from 'pdf-lib';
+// Metro cannot load the tslib version that pdf-lib's default build imports, so this is its self-contained build.
+import { PDFDocument } from 'pdf-lib/dist/pdf-lib.min';
 
 const INLINE_JPEG_PATTERN = /data:image\/jpeg;base64,[^"]+/g;
 

@@ -4,12 +4,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { preview } from 'vite';
-
 import { openPhone } from './phone.mjs';
+import { servePreview } from './servePreview.mjs';
 import { launchChromium } from '../../scripts/launchChromium.mjs';
-import { LOOPBACK_HOST, ROOT_DIRECTORY } from '../server/environment.js';
-import { runCommand } from '../server/processes/childProcesses.js';
+import { ROOT_DIRECTORY } from '../server/environment.js';
 import { runScript } from '../server/processes/runScript.js';
 import { startBackend } from '../server/processes/startBackend.js';
 import { seedDatabase } from '../server/seed/seedDatabase.js';
@@ -19,21 +17,6 @@ const DEVICES = {
   regular: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   compact: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
 };
-
-async function servePreview() {
-  const root = path.join(ROOT_DIRECTORY, 'dev/preview');
-  await runCommand('expo', [
-    'export',
-    '--platform',
-    'web',
-    '--no-minify',
-    '--output-dir',
-    path.join(root, 'dist'),
-    root,
-  ]);
-  const server = await preview({ configFile: false, root, preview: { host: LOOPBACK_HOST } });
-  return server.resolvedUrls.local[0];
-}
 
 async function loadScenes(fileNames) {
   const selectedNames = fileNames.length > 0 ? fileNames.map((name) => `${name}.mjs`) : readdirSync(SCENE_DIRECTORY);

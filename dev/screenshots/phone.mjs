@@ -6,7 +6,7 @@ const ANIMATION_DURATION_MS = 700;
 const ACTION_TIMEOUT_MS = 20_000;
 
 /** Opens the preview in a new browser context, and returns the actions that scenes use. */
-export async function openPhone(browser, { url, device, outputDirectory }) {
+export async function openPhone(browser, { url, device, outputDirectory, initScript }) {
   const { insets, ...viewport } = device;
   const context = await browser.newContext({
     viewport,
@@ -18,6 +18,9 @@ export async function openPhone(browser, { url, device, outputDirectory }) {
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`Page error: ${error.stack}`));
   await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  if (initScript) {
+    await page.addInitScript(initScript);
+  }
   await page.goto(url);
 
   // Screens and sheets lower in the stack stay in the document, so the last visible match is the one on top.
@@ -36,11 +39,39 @@ export async function openPhone(browser, { url, device, outputDirectory }) {
     setConnected: (isConnected) =>
       page.evaluate((value) => window.previewServices.network.setConnected(value), isConnected),
 
-    async signIn({ email }) {
+    /** Drags a looping stroke across the middle of the screen. */
+    async drawLoops(loopCount) {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      const getPoint = (angle) => [
+        110 + angle * 5 + 40 * Math.cos(angle),
+        viewport.height * 0.42 - 32 * Math.sin(angle),
+      ];
+      await page.mouse.move(...getPoint(0));
+      await page.mouse.down();
+      for (let angle = 0; angle < loopCount * 2 * Math.PI; angle += 0.3) {
+        await page.mouse.move(...getPoint(angle));
+      }
+      await page.mouse.up();
+    },
+
+    async captureTabs(namePrefix) {
+      for (const label of ['Trips', 'Jet Card', 'Aircraft', 'Messages']) {
+        await phone.openTab(label);
+        await phone.captureScreen(`${namePrefix}-${label.toLowerCase().replace(' ', '-')}`);
+      }
+    },
+
+    async submitCredentials({ email }) {
       await phone.fillField('Email', email);
       await phone.fillField('Password', TEST_ACCOUNTS.password);
       await phone.pressButton('Sign in');
+    },
+
+    async signIn(account) {
+      await phone.submitCredentials(account);
+      await phone.pressButton('Not now');
       await phone.waitForText('Schedule a flight');
+      await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
     },
 
     async captureScreen(name) {

@@ -17,8 +17,9 @@ globalThis.XMLHttpRequest = XMLHttpRequest;
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Warnings from libraries that need native views, or that use a deprecated React Native API.
-const LIBRARY_WARNING_PATTERN = /scrollable node handle id|InteractionManager has been deprecated/;
+// Warnings about missing native views, a library's deprecated API, and a Firestore client that a test closed.
+const LIBRARY_WARNING_PATTERN =
+  /scrollable node handle id|InteractionManager has been deprecated|'Write' stream .* transport errored/;
 const printWarning = console.warn;
 console.warn = (message, ...otherArguments) => {
   if (!LIBRARY_WARNING_PATTERN.test(message)) {

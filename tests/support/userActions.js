@@ -1,12 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { expectNamedControls } from './accessibility';
 import { createSampleSignature } from './featureBuilders';
 import { fetchUserRecords } from './server';
 import testAccounts from '../../dev/testAccounts.json';
 
 /** Waits for an enabled control and presses it. A sheet renders after its screen, so the last match is on top. */
 export async function pressControl(role, name) {
-  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+  const matches = await screen.findAllByRole(role, { name, disabled: false });
+  expectNamedControls();
+  fireEvent.press(matches.at(-1));
 }
 
 export function pressButton(name) {
@@ -119,4 +122,5 @@ export function expectNoText(text) {
 
 export async function expectText(text) {
   expect(await screen.findAllByText(text)).not.toHaveLength(0);
+  expectNamedControls();
 }

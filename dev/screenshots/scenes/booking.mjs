@@ -64,8 +64,10 @@ export async function captureRequests(phone) {
 export async function captureEmptyStates(phone) {
   await phone.signIn(accounts.empty);
   await phone.captureScreen('empty-home');
-  for (const label of ['Trips', 'Jet Card', 'Aircraft', 'Messages']) {
-    await phone.openTab(label);
-    await phone.captureScreen(`empty-${label.toLowerCase().replace(' ', '-')}`);
+  for (const label of ['Passengers', 'Documents']) {
+    await phone.pressButton(label);
+    await phone.captureScreen(`empty-${label.toLowerCase()}`);
+    await phone.pressButton('Back');
   }
+  await phone.captureTabs('empty');
 }
