@@ -4,12 +4,15 @@ const { sqrt } = Math;
 const GRADIENT_PER_LEVEL = 16;
 const MIN_EDGE_CONTRAST = 2;
 
-/** Splits the image into red, green and blue planes of half its size. Each value is the sum of 2 × 2 pixels. */
+// Red and blue. An edge that shows only in green is rare, and each plane costs a pass over the image.
+const CHANNEL_OFFSETS = [0, 2];
+
+/** Splits the image into colour planes of half its size. Each value is the sum of 2 × 2 pixels. */
 function downsampleChannels({ data, width: sourceWidth, height: sourceHeight }) {
   const width = sourceWidth >> 1;
   const height = sourceHeight >> 1;
   const stride = sourceWidth * 4;
-  const planes = [0, 1, 2].map((channel) => {
+  const planes = CHANNEL_OFFSETS.map((channel) => {
     const plane = new Int16Array(width * height);
     for (let y = 0, index = 0; y < height; y++) {
       let top = 2 * y * stride + channel;
@@ -29,10 +32,8 @@ function computeGradients({ planes, width, height }) {
   const energies = new Int32Array(width * height);
   const endIndex = width * (height - 1) - 1;
   for (const plane of planes) {
-    let leftSum = 0,
-      middleSum = 0,
-      leftDifference = 0,
-      middleDifference = 0;
+    // The kernel is separable, so each column's sum and difference are computed once and shifted left.
+    let [leftSum, middleSum, leftDifference, middleDifference] = [0, 0, 0, 0];
     for (let index = width - 1; index < endIndex; index++) {
       const above = plane[index + 1 - width];
       const below = plane[index + 1 + width];
@@ -55,9 +56,10 @@ function computeGradients({ planes, width, height }) {
   return { gradientsX, gradientsY, energies, width, height };
 }
 
+/** Thins edges to one pixel. Skips a two-pixel border, where the kernel wraps around the row. */
 function suppressNonMaxima({ gradientsX, gradientsY, energies, width, height }) {
   const minEnergy = (MIN_EDGE_CONTRAST * GRADIENT_PER_LEVEL) ** 2;
-  const contrasts = new Uint8ClampedArray(width * height);
+  const mask = new Uint8Array(width * height);
   const normalsX = new Float32Array(width * height);
   const normalsY = new Float32Array(width * height);
   const pixelIndexes = [];
@@ -72,16 +74,17 @@ function suppressNonMaxima({ gradientsX, gradientsY, energies, width, height }) 
       const step = gradientX * gradientX > gradientY * gradientY ? 1 : width;
       if (energy > energies[index - step] && energy >= energies[index + step]) {
         const magnitude = sqrt(energy);
-        contrasts[index] = magnitude / GRADIENT_PER_LEVEL;
+        mask[index] = 1;
         normalsX[index] = gradientX / magnitude;
         normalsY[index] = gradientY / magnitude;
         pixelIndexes.push(index);
       }
     }
   }
-  return { contrasts, normalsX, normalsY, pixelIndexes, width, height };
+  return { mask, normalsX, normalsY, pixelIndexes, width, height };
 }
 
+/** Returns a half-size edge map: the edge pixels as a mask and a list, their unit normals, and the colour planes. */
 export function detectEdges(image) {
   const channels = downsampleChannels(image);
   return { ...suppressNonMaxima(computeGradients(channels)), planes: channels.planes };

@@ -2,7 +2,8 @@ import { detectEdges } from './detectEdges.js';
 import { findLines } from './findLines.js';
 import { orderCorners } from './geometry.js';
 import { listQuadrilaterals } from './listQuadrilaterals.js';
-import { isCutOff, selectOutline } from './selectOutline.js';
+import { isCutOff } from './outlineRules.js';
+import { selectOutline } from './selectOutline.js';
 import { traceSegments } from './traceSegments.js';
 
 /** The frame's borders close the outline of a cut-off document, so that it outscores the shapes printed on it. */

@@ -3,15 +3,21 @@ import { weighSegment } from './weighSegment.js';
 
 const { abs } = Math;
 
+// Lengths are in pixels of the edge map.
 const MIN_SEED_LENGTH = 10;
-const MAX_SEED_COUNT = 120;
+const MAX_SEED_COUNT = 100;
 const MAX_LINE_COUNT = 44;
 const MAX_PARALLEL_LINE_COUNT = 18;
 const PARALLEL_SINE = 0.4;
+
 const SEARCH_BAND_WIDTH = 10;
 const MAX_SEGMENT_OFFSET = 2.2;
 const MAX_SEGMENT_SINE = 0.2;
-const MAX_GAP_PER_LENGTH = 3;
+const MAX_GAP_PER_LENGTH = 5;
+const MAX_SEGMENT_OVERLAP = 4;
+
+const TILT_PENALTY = 1.5;
+const REVERSED_POLARITY_WEIGHT = 0.6;
 
 /** Joins `seed` with the segments that continue it, across gaps such as a finger, and refits the line to them. */
 function growLine(seed, segments, width) {
@@ -41,12 +47,19 @@ function isCollinear(line, { start, end }) {
 
 function isAdjacent(member, segment) {
   const gap = abs(projectOntoLine(member.line, segment.line)) - (member.length + segment.length) / 2;
-  return gap > -4 && gap < MAX_GAP_PER_LENGTH * segment.length;
+  return gap > -MAX_SEGMENT_OVERLAP && gap < MAX_GAP_PER_LENGTH * segment.length;
 }
 
-function createSpan(line, segment, edges) {
+/** Discounts a segment that is tilted against the line or has the opposite polarity to `seed`, as clutter does. */
+function createSpan(line, seed, segment, edges) {
   const middle = projectOntoLine(line, segment.line);
-  return { start: middle - segment.length / 2, end: middle + segment.length / 2, weight: weighSegment(segment, edges) };
+  const alignment = 1 - TILT_PENALTY * abs(getSineBetween(line, segment.line));
+  const hasSeedPolarity = segment.normalX * seed.normalX + segment.normalY * seed.normalY > 0;
+  return {
+    start: middle - segment.length / 2,
+    end: middle + segment.length / 2,
+    weight: weighSegment(segment, edges) * alignment * (hasSeedPolarity ? 1 : REVERSED_POLARITY_WEIGHT),
+  };
 }
 
 /** Limits the lines of any one direction, so that rows of text cannot displace a document's shorter sides. */
@@ -72,7 +85,7 @@ export function findLines(segments, edges) {
     if (lines.length < MAX_SEED_COUNT && !usedSegments.has(seed)) {
       const { line, members } = growLine(seed, segments, edges.width);
       members.forEach((member) => usedSegments.add(member));
-      const spans = members.map((member) => createSpan(line, member, edges));
+      const spans = members.map((member) => createSpan(line, seed, member, edges));
       const strength = spans.reduce((sum, { start, end, weight }) => sum + (end - start) * weight ** 2, 0);
       lines.push({ ...line, spans, strength });
     }

@@ -6,7 +6,7 @@ import { measureRegion } from './measureRegion.js';
 /** The long side, in pixels, for which the thresholds hold. */
 export const EVALUATION_LONG_SIDE = 640;
 
-const MIN_BLUR_VARIANCE = 90;
+const MIN_BLUR_VARIANCE = 70;
 const WELL_LIT_LUMA = 150;
 const MAX_SATURATED_FRACTION = 0.05;
 const MIN_MEAN_LUMA = 40;

@@ -1,8 +1,8 @@
 import { getSineBetween, intersectLines, projectOntoLine } from './geometry.js';
 import { createEdgeProfile, measureCrossing, measureSide } from './measureSide.js';
 
-const MIN_CORNER_SINE = 0.85;
-const MAX_CANDIDATE_COUNT = 600;
+const MIN_CORNER_SINE = Math.sin((64 * Math.PI) / 180);
+const MAX_CANDIDATE_COUNT = 400;
 
 function listCrossings(line, profile, lines) {
   const crossings = [];
@@ -36,30 +36,32 @@ function createSideTable(lines, frame) {
   return table;
 }
 
-/** Returns the end of `side` that lies on line `lineIndex`, and how strongly the side's edge continues beyond it. */
-function getSideEnd({ startCrossing, endCrossing, support }, lineIndex) {
-  const isStart = startCrossing.lineIndex === lineIndex;
-  const overshoot = isStart ? startCrossing.weightBefore : endCrossing.weightAfter;
-  return { point: (isStart ? startCrossing : endCrossing).point, continuation: support > 0 ? overshoot / support : 0 };
+function getCorner({ startCrossing, endCrossing }, lineIndex) {
+  return startCrossing.lineIndex === lineIndex ? startCrossing.point : endCrossing.point;
+}
+
+/** Returns the relative weight with which the weaker of `adjacentSides` visibly continues beyond line `lineIndex`. */
+function getContinuation(adjacentSides, lineIndex) {
+  const ratios = adjacentSides.flatMap(({ startCrossing, endCrossing, support }) => {
+    const weight = startCrossing.lineIndex === lineIndex ? startCrossing.weightBefore : endCrossing.weightAfter;
+    return weight === null ? [] : [weight / support];
+  });
+  return ratios.length > 0 ? Math.min(...ratios) : 0;
 }
 
 function createQuadrilateral({ sides, lineIndexes, score }) {
-  const ends = lineIndexes.map((lineIndex, index) => [
-    getSideEnd(sides[(index + 3) % 4], lineIndex),
-    getSideEnd(sides[(index + 1) % 4], lineIndex),
-  ]);
   return {
     score,
-    corners: ends.map(([previous]) => previous.point),
-    sides: sides.map(({ length, support, isFrameBorder }, index) => ({
-      length,
-      support,
-      isFrameBorder,
-      continuation: Math.min(ends[index][0].continuation, ends[index][1].continuation),
+    lineIndexes,
+    corners: lineIndexes.map((lineIndex, index) => getCorner(sides[(index + 3) % 4], lineIndex)),
+    sides: sides.map((side, index) => ({
+      ...side,
+      continuation: getContinuation([sides[(index + 3) % 4], sides[(index + 1) % 4]], lineIndexes[index]),
     })),
   };
 }
 
+/** Lists the closed sequences of four sides in which lines `topIndex` and `bottomIndex` are opposite. */
 function listCycles(table, topIndex, bottomIndex) {
   const connectingSides = table[topIndex][bottomIndex];
   // Each cycle is listed once, starting from its lowest line index.

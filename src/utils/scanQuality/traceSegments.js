@@ -3,10 +3,10 @@ import { fitLine, getPointOnLine } from './geometry.js';
 const { sqrt } = Math;
 
 const MIN_NORMAL_COSINE = Math.cos((22 * Math.PI) / 180);
-const MIN_SEGMENT_PIXEL_COUNT = 6;
+const MIN_SEGMENT_PIXEL_COUNT = 5;
 
 /** Collects the connected edge pixels whose normals agree with their running mean, and clears them in `isPending`. */
-function growSegment({ normalsX, normalsY }, seedIndex, neighbourOffsets, isPending) {
+function growRegion({ normalsX, normalsY }, seedIndex, neighbourOffsets, isPending) {
   const pixelIndexes = [seedIndex];
   let sumX = normalsX[seedIndex];
   let sumY = normalsY[seedIndex];
@@ -25,10 +25,10 @@ function growSegment({ normalsX, normalsY }, seedIndex, neighbourOffsets, isPend
       }
     }
   }
-  return pixelIndexes;
+  return { pixelIndexes, normalX: sumX, normalY: sumY };
 }
 
-function createSegment(pixelIndexes, width) {
+function createSegment({ pixelIndexes, normalX, normalY }, width) {
   const line = fitLine(pixelIndexes, width);
   // A thinned edge has one pixel for each step along its major axis.
   const length = pixelIndexes.length / Math.max(Math.abs(line.directionX), Math.abs(line.directionY));
@@ -36,6 +36,8 @@ function createSegment(pixelIndexes, width) {
     line,
     length,
     pixelIndexes,
+    normalX,
+    normalY,
     start: getPointOnLine(line, -length / 2),
     end: getPointOnLine(line, length / 2),
   };
@@ -45,13 +47,13 @@ function createSegment(pixelIndexes, width) {
 export function traceSegments(edges) {
   const { width } = edges;
   const neighbourOffsets = [-1, 1, -width, width, -width - 1, -width + 1, width - 1, width + 1];
-  const isPending = edges.contrasts.slice();
+  const isPending = edges.mask.slice();
   const segments = [];
   for (const seedIndex of edges.pixelIndexes) {
     if (isPending[seedIndex]) {
-      const pixelIndexes = growSegment(edges, seedIndex, neighbourOffsets, isPending);
-      if (pixelIndexes.length >= MIN_SEGMENT_PIXEL_COUNT) {
-        segments.push(createSegment(pixelIndexes, width));
+      const region = growRegion(edges, seedIndex, neighbourOffsets, isPending);
+      if (region.pixelIndexes.length >= MIN_SEGMENT_PIXEL_COUNT) {
+        segments.push(createSegment(region, width));
       }
     }
   }

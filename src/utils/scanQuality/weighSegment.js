@@ -2,7 +2,7 @@ const { abs, ceil, max, min, round } = Math;
 
 const SAMPLE_SPACING = 5;
 const NEAR_OFFSET = 2;
-const FAR_OFFSET = 5;
+const FAR_OFFSET = 6;
 const FULL_WEIGHT_STEP = 12;
 const FULL_WEIGHT_LENGTH = 30;
 const STEP_WEIGHT = 0.5;
@@ -17,6 +17,7 @@ function measureStep({ line, length }, plane, width, offset) {
     const centre = round(line.y + position * line.directionY) * width + round(line.x + position * line.directionX);
     sum += (plane[centre + shift] ?? plane[centre]) - (plane[centre - shift] ?? plane[centre]);
   }
+  // A plane's value is the sum of 4 pixels.
   return sum / sampleCount / 4;
 }
 
