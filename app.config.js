@@ -10,11 +10,13 @@ const PURPOSES = {
   contacts: 'Aurelane adds your concierge to your contacts when you ask it to.',
   faceId: 'Aurelane uses Face ID to keep your trips and documents private.',
   photos: 'Aurelane reads only the photos that you choose to send or scan.',
+  savePhoto: 'Aurelane saves an image to your photos when you ask it to.',
 };
 
 // Libraries declare these, but the app uses only system forms and pickers, which need none of them.
+// DETECT_SCREEN_CAPTURE must not be listed: from Android 14, expo-screen-capture throws at launch without it.
 const UNUSED_ANDROID_PERMISSIONS = [
-  'DETECT_SCREEN_CAPTURE',
+  'ACCESS_WIFI_STATE',
   'READ_CALENDAR',
   'READ_CONTACTS',
   'READ_EXTERNAL_STORAGE',
@@ -24,7 +26,9 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'WRITE_CALENDAR',
   'WRITE_CONTACTS',
   'WRITE_EXTERNAL_STORAGE',
-];
+].map((name) => `android.permission.${name}`);
+// A dependency of expo-application declares this.
+const INSTALL_REFERRER_PERMISSION = 'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE';
 
 const COLLECTED_DATA_TYPES = [
   'Name',
@@ -68,7 +72,12 @@ module.exports = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, privacyManifests },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // The share sheet's Save Image action runs in the app's process, and needs this string.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: PURPOSES.savePhoto },
+    privacyManifests,
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BACKGROUND_COLOR },
@@ -76,7 +85,7 @@ module.exports = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would restore ciphertext without the key, which never leaves the phone.
     allowBackup: false,
-    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    blockedPermissions: [...UNUSED_ANDROID_PERMISSIONS, INSTALL_REFERRER_PERMISSION],
   },
   plugins: [
     '@react-native-community/datetimepicker',
