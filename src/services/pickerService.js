@@ -17,8 +17,8 @@ async function pickPhotos({ maxCount, longSides }) {
   });
   const photos = [];
   // One at a time, because each decoded photo takes tens of megabytes.
-  for (const asset of assets ?? []) {
-    photos.push(await resizeImage(asset.uri, longSides));
+  for (const { uri } of assets ?? []) {
+    photos.push(await consumeTemporaryFile(uri, () => resizeImage(uri, longSides)));
   }
   return photos;
 }

@@ -27,14 +27,12 @@ async function encodeJpeg(image, longSide) {
   }
 }
 
-/** Returns one upright base64 JPEG for each of `longSides`, never enlarged, and deletes the temporary file at `uri`. */
-export function resizeImage(uri, longSides) {
-  return consumeTemporaryFile(uri, async () => {
-    const image = await renderImage(uri);
-    try {
-      return await Promise.all(longSides.map((longSide) => encodeJpeg(image, longSide)));
-    } finally {
-      image.release();
-    }
-  });
+/** Returns one upright base64 JPEG for each of `longSides`, never enlarged. `source` is a URI or a native image. */
+export async function resizeImage(source, longSides) {
+  const image = await renderImage(source);
+  try {
+    return await Promise.all(longSides.map((longSide) => encodeJpeg(image, longSide)));
+  } finally {
+    image.release();
+  }
 }
