@@ -15,9 +15,12 @@ const TEMPORARY_DIRECTORY_NAMES = [
   'ImagePicker',
   'Print',
 ];
+// expo-file-system leaves these unescaped in a file URI, and java.net.URI then rejects it on Android.
+const URI_ILLEGAL_PATTERN = /[[\]^]/g;
 
 async function shareFile({ title, contentType, bytes }) {
-  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, buildFileName(title, contentType));
+  const fileName = buildFileName(title.replace(URI_ILLEGAL_PATTERN, ' '), contentType);
+  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
   file.create({ intermediates: true, overwrite: true });
   file.write(bytes);
   // The receiving app may read the file after this resolves, so it is deleted at the next launch or sign-out.
