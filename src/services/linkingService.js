@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { rethrowAsDeviceError } from './deviceError';
 import { createReasonError } from '../utils/reasonError';
@@ -21,7 +21,13 @@ export const linkingService = {
       Linking.getInitialURL().then((url) => url && listener(url));
     }
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      // Android can destroy a background activity and keep this runtime. The next activity has its own initial URL.
+      if (Platform.OS === 'android' && AppState.currentState === 'background') {
+        hasDeliveredInitialUrl = false;
+      }
+    };
   },
 
   callPhone(phone) {
