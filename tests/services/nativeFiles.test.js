@@ -1,0 +1,215 @@
+import '../support/nativeModules';
+
+import { randomBytes } from 'node:crypto';
+
+import { MAX_FILE_BYTE_COUNT } from '@aurelane/domain/limits';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { createEncryptedFiles } from '../../src/services/encryptedFiles';
+import { pickerService } from '../../src/services/pickerService';
+import { printerService } from '../../src/services/printerService';
+import { sharingService } from '../../src/services/sharingService';
+import { createNativeError } from '../support/nativeError';
+import { decodeImageSize, listFiles, writeCacheFile } from '../support/nativeImages';
+
+jest.unmock('expo-crypto');
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => require('../support/nativeAes').nativeAes);
+
+const { ExpoDocumentPicker, ExponentImagePicker, ExpoPrint, ExpoSharing } = globalThis.expo.modules;
+const TEXT = '%PDF-1.7 passport';
+const BYTES = new Uint8Array(Buffer.from(TEXT));
+
+afterEach(() => {
+  [...Paths.cache.list(), ...Paths.document.list()].forEach((entry) => entry.delete());
+});
+
+describe('encrypted files', () => {
+  const PATH = 'users/user/outbox/scan';
+  const NEW_BYTES = Uint8Array.of(1, 2, 3);
+  const openFiles = (key) => createEncryptedFiles(async () => key);
+  const files = openFiles(randomBytes(32));
+
+  // Both platforms delete the destination and then rename the source.
+  function interruptWriteBeforeRename() {
+    jest.spyOn(File.prototype, 'move').mockImplementationOnce(async (destination) => {
+      destination.delete();
+      throw new Error('The process was terminated');
+    });
+    return Promise.allSettled([files.writeFile(PATH, NEW_BYTES)]);
+  }
+
+  function writeToFullDisk() {
+    jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+      throw new Error('No space left on device');
+    });
+    return files.writeFile(PATH, NEW_BYTES);
+  }
+
+  beforeEach(() => files.writeFile(PATH, BYTES));
+
+  it('returns the bytes that were written last', async () => {
+    await files.writeFile(PATH, NEW_BYTES);
+
+    expect(await files.readFile(PATH)).toEqual(NEW_BYTES);
+  });
+
+  it('stores only ciphertext, under the document directory', async () => {
+    expect(await new File(Paths.document, PATH).text()).not.toContain(TEXT);
+  });
+
+  it('rejects a file that was moved to another path', async () => {
+    await new File(Paths.document, PATH).move(new File(Paths.document, 'other'));
+
+    expect(await files.readFile('other')).toBeNull();
+  });
+
+  it('rejects a file that was restored without its key', async () => {
+    expect(await openFiles(randomBytes(32)).readFile(PATH)).toBeNull();
+  });
+
+  it('reports a full disk', async () => {
+    await expect(writeToFullDisk()).rejects.toMatchObject({ reason: 'storage-failed' });
+  });
+
+  it('keeps the previous content when the disk is full', async () => {
+    await Promise.allSettled([writeToFullDisk()]);
+
+    expect(await files.readFile(PATH)).toEqual(BYTES);
+  });
+
+  it('recovers a write that was interrupted before its rename', async () => {
+    await interruptWriteBeforeRename();
+
+    expect(await files.readFile(PATH)).toEqual(NEW_BYTES);
+  });
+
+  it('deletes what an interrupted write left', async () => {
+    await interruptWriteBeforeRename();
+
+    await files.deleteFile(PATH);
+
+    expect(listFiles(Paths.document)).toEqual([]);
+  });
+
+  it('deletes a directory with its files', async () => {
+    await files.deleteDirectory('users/user');
+
+    expect(await files.readFile(PATH)).toBeNull();
+  });
+});
+
+describe('sharingService', () => {
+  const DOCUMENT = { title: 'Statement', contentType: 'application/pdf', bytes: BYTES };
+  const pickDirectory = jest.spyOn(Directory, 'pickDirectoryAsync');
+  const getSharedUri = () => ExpoSharing.shareAsync.mock.lastCall[0];
+
+  it('keeps a shared file for the receiving app to read', async () => {
+    await sharingService.shareFile(DOCUMENT);
+
+    expect(await new File(getSharedUri()).bytes()).toEqual(BYTES);
+  });
+
+  it('shares under a URI that java.net.URI accepts, whatever the title', async () => {
+    await sharingService.shareFile({ ...DOCUMENT, title: 'Zürich [final] {v^2} `a|b` 100%' });
+
+    expect(getSharedUri()).toMatch(/^file:[\w\-.!~*'():@&=+$,;/%]+$/);
+  });
+
+  it('saves beside a file of the same name', async () => {
+    const directory = new Directory('file:///downloads/');
+    directory.create({ intermediates: true });
+    pickDirectory.mockResolvedValue(directory);
+
+    await sharingService.saveFile(DOCUMENT);
+    await sharingService.saveFile(DOCUMENT);
+
+    expect(listFiles(directory).map(({ name }) => name)).toEqual(
+      expect.arrayContaining(['Statement.pdf', 'Statement 2.pdf']),
+    );
+  });
+
+  it('resolves with false when the directory picker is cancelled', async () => {
+    const code = Platform.select({ ios: 'ERR_FILE_PICKING_CANCELLED', android: 'ERR_PICKER_CANCELLED' });
+    pickDirectory.mockRejectedValue(createNativeError(code));
+
+    expect(await sharingService.saveFile(DOCUMENT)).toBe(false);
+  });
+
+  it('reports any other picker error as a device fault', async () => {
+    pickDirectory.mockRejectedValue(createNativeError('ERR_PICKING_IN_PROGRESS'));
+
+    await expect(sharingService.saveFile(DOCUMENT)).rejects.toMatchObject({ reason: 'device-action-failed' });
+  });
+
+  it('deletes the unencrypted files that it and the native modules left', async () => {
+    await sharingService.shareFile(DOCUMENT);
+    ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'].forEach((name) => writeCacheFile(name, BYTES));
+
+    await sharingService.deleteTemporaryFiles();
+
+    expect(listFiles(Paths.cache)).toEqual([]);
+  });
+});
+
+describe('pickerService', () => {
+  function pickPhoto() {
+    const uri = writeCacheFile('ImagePicker', JSON.stringify({ width: 1200, height: 1600 }));
+    ExponentImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri }] });
+    return pickerService.pickPhotos({ maxCount: 1, longSides: [2000, 640] });
+  }
+
+  function pickFile(bytes = BYTES) {
+    const uri = writeCacheFile('DocumentPicker', bytes);
+    ExpoDocumentPicker.getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: 'Visa.pdf', uri }] });
+    return pickerService.pickFile();
+  }
+
+  it('resizes a photo to each long side without enlarging it', async () => {
+    const [jpegs] = await pickPhoto();
+
+    expect(jpegs.map(decodeImageSize)).toEqual([
+      { width: 1200, height: 1600 },
+      { width: 480, height: 640 },
+    ]);
+  });
+
+  it('returns the name and bytes of a file', async () => {
+    expect(await pickFile()).toEqual({ name: 'Visa.pdf', bytes: BYTES });
+  });
+
+  it('refuses a file over the limit', async () => {
+    await expect(pickFile(new Uint8Array(MAX_FILE_BYTE_COUNT + 1))).rejects.toMatchObject({ reason: 'file-too-large' });
+  });
+
+  it.each([
+    ['photo', pickPhoto],
+    ['file', pickFile],
+  ])('leaves no copy of a %s', async (_, pickItem) => {
+    await pickItem();
+
+    expect(listFiles(Paths.cache)).toEqual([]);
+  });
+
+  it('returns no photos when cancelled', async () => {
+    expect(await pickerService.pickPhotos({ maxCount: 3, longSides: [640] })).toEqual([]);
+  });
+
+  it('returns no file when cancelled', async () => {
+    expect(await pickerService.pickFile()).toBeNull();
+  });
+});
+
+describe('printerService', () => {
+  ExpoPrint.printToFileAsync.mockImplementation(async ({ html }) => ({ uri: writeCacheFile('Print', html) }));
+
+  it('returns the bytes of the printed file', async () => {
+    expect(await printerService.printPdf(TEXT)).toEqual(BYTES);
+  });
+
+  it('deletes the printed file', async () => {
+    await printerService.printPdf(TEXT);
+
+    expect(listFiles(Paths.cache)).toEqual([]);
+  });
+});

@@ -1,0 +1,289 @@
+import '../support/nativeModules';
+
+import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
+
+import { appStateService } from '../../src/services/appStateService';
+import { biometricsService } from '../../src/services/biometricsService';
+import { calendarService } from '../../src/services/calendarService';
+import { cameraPermissionService } from '../../src/services/cameraPermissionService';
+import { contactsService } from '../../src/services/contactsService';
+import { hapticsService } from '../../src/services/hapticsService';
+import { linkingService } from '../../src/services/linkingService';
+import { networkService } from '../../src/services/networkService';
+import { pushGateway } from '../../src/services/pushGateway';
+import { screenPrivacyService } from '../../src/services/screenPrivacyService';
+import { createNativeError } from '../support/nativeError';
+import { buildNotificationsBySource } from '../support/nativeNotifications';
+
+const expoModules = globalThis.expo.modules;
+const setSystemVersion = (versions) =>
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(Platform.select(versions));
+
+globalThis.fetch = jest.fn(() => new Promise(() => {}));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+});
+
+describe('biometricsService', () => {
+  const { authenticateAsync, getEnrolledLevelAsync } = expoModules.ExpoLocalAuthentication;
+
+  it.each([
+    [0, 'none'],
+    [1, 'passcode'],
+    [2, 'biometric'],
+    [3, 'biometric'],
+  ])('maps security level %i to "%s"', async (level, expectedLevel) => {
+    getEnrolledLevelAsync.mockResolvedValue(level);
+
+    expect(await biometricsService.getEnrolledLevel()).toBe(expectedLevel);
+  });
+
+  it.each([
+    [undefined, 'success'],
+    ['authentication_failed', 'failed'],
+    ['lockout', 'failed'],
+    ['user_cancel', 'cancelled'],
+    ['system_cancel', 'cancelled'],
+  ])('maps the error %s to "%s"', async (error, expectedOutcome) => {
+    authenticateAsync.mockResolvedValue({ success: !error, error });
+
+    expect(await biometricsService.authenticateUser()).toBe(expectedOutcome);
+  });
+});
+
+describe('screenPrivacyService', () => {
+  it.each([
+    [true, Platform.select({ ios: 'enableAppSwitcherProtection', android: 'preventScreenCapture' })],
+    [false, Platform.select({ ios: 'disableAppSwitcherProtection', android: 'allowScreenCapture' })],
+  ])('maps setProtected(%s) to %s', async (isProtected, methodName) => {
+    await screenPrivacyService.setProtected(isProtected);
+
+    expect(expoModules.ExpoScreenCapture[methodName]).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('pushGateway', () => {
+  const DATA = { userId: 'user', notificationId: 'notification' };
+  const notificationsBySource = buildNotificationsBySource(DATA);
+  const { getPermissionsAsync, requestPermissionsAsync } = expoModules.ExpoNotificationPermissionsModule;
+  const listener = jest.fn();
+
+  it('returns the device token with its platform', async () => {
+    expoModules.ExpoPushTokenManager.getDevicePushTokenAsync.mockResolvedValue('token');
+
+    expect(await pushGateway.register()).toEqual({ token: 'token', platform: Platform.OS });
+  });
+
+  it('dismisses delivered notifications even if the token cannot be deleted', async () => {
+    const error = createNativeError('E_REGISTRATION_FAILED');
+    expoModules.ExpoPushTokenManager.unregisterForNotificationsAsync.mockRejectedValue(error);
+
+    await Promise.allSettled([pushGateway.unregister()]);
+
+    expect(expoModules.ExpoNotificationPresenter.dismissAllNotificationsAsync).toHaveBeenCalled();
+  });
+
+  it('delivers the data of a push in the foreground', () => {
+    const unsubscribe = pushGateway.onMessage(listener);
+
+    DeviceEventEmitter.emit('onDidReceiveNotification', notificationsBySource.relay);
+    unsubscribe();
+
+    expect(listener.mock.calls).toMatchObject([[DATA]]);
+  });
+
+  it.each(Object.entries(notificationsBySource))('delivers the data of a tap from the %s', (_, notification) => {
+    const unsubscribe = pushGateway.onOpen(listener);
+
+    DeviceEventEmitter.emit('onDidReceiveNotificationResponse', { notification });
+    unsubscribe();
+
+    expect(listener.mock.calls).toMatchObject([[DATA]]);
+  });
+
+  it('delivers the tap that launched the app once', () => {
+    const response = { notification: notificationsBySource.relay };
+    expoModules.ExpoNotificationsEmitter.getLastNotificationResponse.mockReturnValue(response);
+
+    pushGateway.onOpen(listener)();
+    pushGateway.onOpen(listener)();
+
+    expect(listener.mock.calls).toMatchObject([[DATA]]);
+  });
+
+  it('presents a notification at once, under its record ID', async () => {
+    await pushGateway.presentNotification({ title: 'New quote', data: DATA });
+
+    expect(expoModules.ExpoNotificationScheduler.scheduleNotificationAsync).toHaveBeenCalledWith(
+      DATA.notificationId,
+      { title: 'New quote', data: DATA },
+      Platform.select({ ios: null, android: { type: 'channel', channelId: 'default' } }),
+    );
+  });
+
+  it('sets the badge while permission is denied', async () => {
+    getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+
+    await pushGateway.setBadge(3);
+
+    expect(expoModules.ExpoBadgeModule.setBadgeCountAsync).toHaveBeenCalledWith(3);
+  });
+
+  it.each([
+    ['granted', { status: 'granted', granted: true }],
+    ['denied', { status: 'denied', canAskAgain: false }],
+    ['undetermined', { status: Platform.select({ ios: 'undetermined', android: 'denied' }), canAskAgain: true }],
+  ])('reports the permission as "%s" for %j', async (expectedPermission, response) => {
+    setSystemVersion({ ios: '18.0', android: 33 });
+    getPermissionsAsync.mockResolvedValue(response);
+
+    expect(await pushGateway.getPermission()).toBe(expectedPermission);
+  });
+
+  it('obtains permission, which on Android needs an existing channel', async () => {
+    const { setNotificationChannelAsync } = expoModules.ExpoNotificationChannelManager;
+    requestPermissionsAsync.mockImplementation(async () => ({
+      granted: Platform.OS === 'ios' || setNotificationChannelAsync.mock.calls.length > 0,
+    }));
+
+    expect(await pushGateway.requestPermission()).toBe('granted');
+  });
+});
+
+describe('calendarService', () => {
+  const { createEventInCalendarAsync, requestCalendarPermissionsAsync } = expoModules.ExpoCalendar;
+  const [startDate, endDate] = ['2027-03-14T14:00:00.000Z', '2027-03-14T16:30:00.000Z'];
+  const event = { title: 'Flight to Aspen', startAt: Date.parse(startDate), endAt: Date.parse(endDate) };
+  requestCalendarPermissionsAsync.mockResolvedValue({ granted: false });
+
+  it('opens the system form without calendar access', async () => {
+    setSystemVersion({ ios: '17.0', android: 34 });
+
+    await calendarService.presentNewEvent(event);
+
+    expect(createEventInCalendarAsync).toHaveBeenCalledWith({ title: event.title, startDate, endDate });
+  });
+
+  it('needs calendar access only on iOS 16', async () => {
+    setSystemVersion({ ios: '16.4', android: 24 });
+
+    const reason = await calendarService.presentNewEvent(event).catch((error) => error.reason);
+
+    expect(reason).toBe(Platform.select({ ios: 'calendar-denied', android: undefined }));
+  });
+});
+
+describe('contactsService', () => {
+  it('fills the system form through the class API', async () => {
+    await contactsService.presentNewContact({ displayName: 'Ana de Vries', phone: '+1 212 555 0100' });
+
+    expect(expoModules.ExpoContactsNext.Contact.presentCreateForm.mock.calls).toMatchObject([
+      [{ givenName: 'Ana', familyName: 'de Vries', phones: [{ number: '+1 212 555 0100' }] }],
+    ]);
+  });
+});
+
+describe('cameraPermissionService', () => {
+  it.each([
+    ['isGranted', 'getCameraPermissionsAsync', false],
+    ['requestAccess', 'requestCameraPermissionsAsync', true],
+  ])('answers %s from %s', async (methodName, nativeMethodName, granted) => {
+    expoModules.ExpoCamera[nativeMethodName].mockResolvedValueOnce({ granted });
+
+    expect(await cameraPermissionService[methodName]()).toBe(granted);
+  });
+});
+
+describe('hapticsService', () => {
+  it.each([
+    ['playTap', 'impactAsync', 'light'],
+    ['playSuccess', 'notificationAsync', 'success'],
+    ['playError', 'notificationAsync', 'error'],
+  ])('maps %s to %s("%s")', async (methodName, nativeMethodName, expectedType) => {
+    await hapticsService[methodName]();
+
+    expect(expoModules.ExpoHaptics[nativeMethodName]).toHaveBeenCalledWith(expectedType);
+  });
+});
+
+describe('linkingService', () => {
+  Linking.openURL.mockResolvedValue();
+
+  it('dials a number without its trunk prefix', async () => {
+    await linkingService.callPhone('+44 (0)20 7946 0000');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+442079460000');
+  });
+
+  it('reports a device that cannot call', async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+
+    await expect(linkingService.callPhone('+12125550100')).rejects.toMatchObject({ reason: 'call-unavailable' });
+  });
+
+  it('opens directions in the maps app', async () => {
+    await linkingService.openDirections('A & B');
+
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      Platform.select({ ios: 'maps://?daddr=A%20%26%20B', android: 'geo:0,0?q=A%20%26%20B' }),
+    );
+  });
+
+  it('delivers one initial URL for each iOS process or Android activity', async () => {
+    const listener = jest.fn();
+    async function mountAndUnmount(initialUrl, unmountState) {
+      Linking.getInitialURL.mockResolvedValue(initialUrl);
+      const unsubscribe = linkingService.subscribeToUrls(listener);
+      await Linking.getInitialURL();
+      AppState.currentState = unmountState;
+      unsubscribe();
+    }
+
+    await mountAndUnmount('aurelane://call', 'active');
+    await mountAndUnmount('aurelane://call', 'background');
+    await mountAndUnmount('aurelane://messages', 'active');
+
+    expect(listener.mock.calls.flat()).toEqual(
+      Platform.select({ ios: ['aurelane://call'], android: ['aurelane://call', 'aurelane://messages'] }),
+    );
+  });
+});
+
+describe('appStateService', () => {
+  it('reads the state at each call, because it changes during launch', () => {
+    AppState.currentState = 'inactive';
+
+    expect(appStateService.getStatus()).toBe('inactive');
+  });
+
+  it('removes its listener on unsubscribe', () => {
+    appStateService.subscribe(jest.fn())();
+
+    expect(AppState.addEventListener.mock.results[0].value.remove).toHaveBeenCalled();
+  });
+});
+
+describe('networkService', () => {
+  function observeNativeState(state) {
+    const listener = jest.fn();
+    const unsubscribe = networkService.subscribe(listener);
+    DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+    unsubscribe();
+    return listener.mock.lastCall[0];
+  }
+
+  it.each([
+    [true, true],
+    [null, true],
+    [false, false],
+  ])('maps isConnected %s to %s', (isConnected, expectedHasNetwork) => {
+    expect(observeNativeState({ isConnected })).toBe(expectedHasNetwork);
+  });
+
+  it('sends no reachability request', () => {
+    observeNativeState({ isConnected: true });
+
+    expect(fetch).not.toHaveBeenCalled();
+  });
+});
