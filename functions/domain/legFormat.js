@@ -8,11 +8,11 @@ export function formatDepartureTime(leg) {
   return `${formatClockTime(leg.departLocalTime)} ${leg.departZoneLabel ?? `${leg.from.city} time`}`;
 }
 
-/** "11:35 AM MST", followed by "+1" or "−1" when the arrival is on another calendar day. */
+/** "11:35 AM MST", or "5:40 AM +1 GMT" on another calendar day. After the zone, "+1" would read as a UTC offset. */
 export function formatArrivalTime(leg) {
   const dayOffset = countDaysBetween(leg.departLocalTime, leg.arriveLocalTime);
-  const time = `${formatClockTime(leg.arriveLocalTime)} ${leg.arriveZoneLabel}`;
-  return dayOffset === 0 ? time : `${time} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+  const dayLabel = dayOffset === 0 ? '' : ` ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+  return `${formatClockTime(leg.arriveLocalTime)}${dayLabel} ${leg.arriveZoneLabel}`;
 }
 
 /** Returns the `departure` and `arrival` that staff last replaced, each only if it differs from the current one. */

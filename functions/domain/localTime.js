@@ -4,13 +4,26 @@ import { tzOffset } from '@date-fns/tz';
 
 import { DAY_MS, MINUTE_MS } from './duration.js';
 
+// Hermes knows only the zones that the phone's OS lists. Each of these has an older name with the same current rules.
+const OLDER_ZONE_NAMES = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
 /** Reads a local time or local date as if it were in UTC, and returns epoch milliseconds. */
 export function parseAsUtc(localValue) {
   return Date.parse(localValue.includes('T') ? `${localValue}:00Z` : `${localValue}T00:00:00Z`);
 }
 
 export function getOffsetMinutes(instant, timeZone) {
-  return tzOffset(timeZone, new Date(instant));
+  const offsetMinutes = tzOffset(timeZone, new Date(instant));
+  const olderName = OLDER_ZONE_NAMES[timeZone];
+  return Number.isNaN(offsetMinutes) && olderName ? tzOffset(olderName, new Date(instant)) : offsetMinutes;
 }
 
 /** Returns the instants at which clocks in `timeZone` show `localTime`: none in a gap, two in an overlap. */

@@ -1,4 +1,5 @@
 import Button from './Button';
+import Footnote from './Footnote';
 import Notice from './Notice';
 import Sheet from './Sheet';
 
@@ -9,6 +10,7 @@ export default function ConfirmationSheet({
   dismissLabel = 'Not now',
   isDestructive = false,
   isPending = false,
+  disabledReason,
   errorMessage,
   onConfirm,
   onClose,
@@ -18,8 +20,10 @@ export default function ConfirmationSheet({
     <Sheet title={title} message={message} onClose={onClose}>
       {children}
       {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
+      {disabledReason && <Footnote>{disabledReason}</Footnote>}
       <Button
         label={confirmLabel}
+        isDisabled={Boolean(disabledReason)}
         variant={isDestructive ? 'danger' : 'primary'}
         isPending={isPending}
         onPress={onConfirm}

@@ -1,11 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import SearchField from './SearchField';
 import Sheet from './Sheet';
 
 // A portal delivers new props one render late, which drops keystrokes from an input controlled outside it.
-function SheetSearchField({ label, shouldFocus, onChangeQuery }) {
+function SheetSearchField({ onChangeQuery, ...fieldProps }) {
   const [text, setText] = useState('');
   function changeText(nextText) {
     setText(nextText);
@@ -13,10 +13,10 @@ function SheetSearchField({ label, shouldFocus, onChangeQuery }) {
   }
   return (
     <SearchField
-      label={label}
+      {...fieldProps}
       value={text}
       onChangeText={changeText}
-      autoFocus={shouldFocus}
+
       InputComponent={BottomSheetTextInput}
     />
   );
@@ -24,10 +24,12 @@ function SheetSearchField({ label, shouldFocus, onChangeQuery }) {
 
 /** A full-height sheet with a search field above its results. */
 export default function SearchSheet({ searchLabel, shouldFocus = true, onChangeQuery, ...sheetProps }) {
+  const inputRef = useRef(null);
   return (
     <Sheet
       isFullHeight
-      pinnedContent={<SheetSearchField label={searchLabel} shouldFocus={shouldFocus} onChangeQuery={onChangeQuery} />}
+      pinnedContent={<SheetSearchField label={searchLabel} ref={inputRef} onChangeQuery={onChangeQuery} />}
+      onOpened={() => shouldFocus && inputRef.current?.focus()}
       {...sheetProps}
     />
   );

@@ -33,6 +33,7 @@ function Backdrop(backdropProps) {
 export default function Sheet({
   title,
   message,
+  onOpened,
   onClose,
   isFullHeight = false,
   isContentDraggable = true,
@@ -91,6 +92,7 @@ export default function Sheet({
           keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
           keyboardBlurBehavior="restore"
           topInset={insets.top + TOP_GAP}
+          onChange={(snapIndex) => snapIndex === 0 && onOpened?.()}
           onClose={onClose}
           backdropComponent={Backdrop}
           backgroundStyle={styles.background}

@@ -8,7 +8,7 @@ export default function Stepper({ value, displayValue = value, min, max, onChang
   return (
     <View style={styles.stepper}>
       <IconButton icon="remove" label={decreaseLabel} isDisabled={value <= min} onPress={() => onChange(value - 1)} />
-      <AppText aria-live="polite" variant="heading" align="center" isTabular style={styles.value}>
+      <AppText accessibilityLiveRegion="polite" variant="heading" align="center" isTabular style={styles.value}>
         {displayValue}
       </AppText>
       <IconButton icon="add" label={increaseLabel} isDisabled={value >= max} onPress={() => onChange(value + 1)} />

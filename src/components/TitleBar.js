@@ -21,7 +21,7 @@ export default function TitleBar({
       {leading}
       <View style={layout.fill}>
         {Boolean(overline) && <AppText variant="caption">{overline}</AppText>}
-        <AppText role="heading" variant={titleVariant} numberOfLines={2}>
+        <AppText role="heading" variant={titleVariant} numberOfLines={titleVariant === 'label' ? 1 : 2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -10,12 +10,13 @@ export function SessionProvider({ children }) {
   const services = useServices();
   const [sessionStore] = useState(() => createSessionStore(services));
   useEffect(() => sessionStore.startTracking(), [sessionStore]);
+  const { networkStore, signOut } = sessionStore;
   const state = useStore(sessionStore);
 
-  return <SessionContext value={{ ...state, signOut: sessionStore.signOut }}>{children}</SessionContext>;
+  return <SessionContext value={{ ...state, networkStore, signOut }}>{children}</SessionContext>;
 }
 
-/** Returns `{ isRestored, session, signOutReason, signOut }`. */
+/** Returns `{ isRestored, session, signOutReason, networkStore, signOut }`. */
 export function useSessionState() {
   return use(SessionContext);
 }

@@ -1,14 +1,16 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useSession } from './SessionContext';
+import { useSession, useSessionState } from './SessionContext';
 import { createRecordQuery, PROFILE_KEY } from '../stores/queries';
 import { findResultWithRecord } from '../stores/queryStore';
 
 const NO_RECORDS = [];
 
+/** Before sign-in no listener can probe the server, so only the phone's network counts. */
 export function useIsOnline() {
-  return useStore(useSession().connectionStore, (state) => state.isOnline);
+  const { session, networkStore } = useSessionState();
+  return useStore(session?.connectionStore ?? networkStore, (state) => state.isOnline);
 }
 
 function getResultStatus(result, isOnline) {

@@ -1,11 +1,21 @@
 import { OPERATOR_NAME } from '@aurelane/domain/brand';
 import { Contact } from 'expo-contacts';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { Platform } from 'react-native';
 
 import { rethrowAsDeviceError } from './deviceError';
 
 export const contactsService = {
   /** Opens the system's new-contact form, which needs no access to the address book. */
   presentNewContact({ displayName, phone }) {
+    // expo-contacts passes the name as a data row, which Android's Contacts app ignores in a new contact.
+    if (Platform.OS === 'android') {
+      const extra = { name: displayName, phone, company: OPERATOR_NAME };
+      return startActivityAsync('android.intent.action.INSERT', {
+        type: 'vnd.android.cursor.dir/contact',
+        extra,
+      }).catch(rethrowAsDeviceError);
+    }
     const [givenName, ...familyNames] = displayName.split(' ');
     return Contact.presentCreateForm({
       givenName,

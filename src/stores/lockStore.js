@@ -137,7 +137,11 @@ export function createLockStore({ services, storage, isFreshSignIn, onSignOutReq
   };
 }
 
+export function isSetupPending({ hasSeenSetup, enrolledLevel }) {
+  return !hasSeenSetup && enrolledLevel === 'biometric';
+}
+
 /** The user can see the app's content. */
-export function isContentVisible({ isLocked, appStatus }) {
-  return !isLocked && appStatus === 'active';
+export function isContentVisible(state) {
+  return !state.isLocked && !isSetupPending(state) && state.appStatus === 'active';
 }

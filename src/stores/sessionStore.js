@@ -15,6 +15,7 @@ function clearDeviceState({ push, sharing }) {
 export function createSessionStore(services) {
   const { auth, storage } = services;
   const store = createStore(() => ({ isRestored: false, session: null, signOutReason: null }));
+  const networkStore = createStore(() => ({ isOnline: true }));
   let hasAuthReportedNoUser = false;
 
   async function closeSession({ shouldDiscardUnsent = false, reason = null } = {}) {
@@ -63,12 +64,14 @@ export function createSessionStore(services) {
 
   return {
     ...store,
+    networkStore,
     signOut,
 
     /** Opens the last user's session at once, because Auth waits for the network before it reports a user. */
     startTracking() {
       let isStopped = false;
       let unsubscribeFromAuth;
+      const unsubscribeFromNetwork = services.network.subscribe((isOnline) => networkStore.setState({ isOnline }));
 
       services.sharing.deleteTemporaryFiles().catch(logFailure('Temporary file cleanup'));
       storage
@@ -85,6 +88,7 @@ export function createSessionStore(services) {
       return () => {
         isStopped = true;
         unsubscribeFromAuth?.();
+        unsubscribeFromNetwork();
         store.getState().session?.stopSession();
         store.setState({ isRestored: false, session: null });
       };

@@ -3,9 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import testAccounts from '../../dev/testAccounts.json';
 import { createAccount } from '../support/accountBuilders';
 import { callAsStaff } from '../support/bookingBuilders';
+import { savePlan } from '../support/featureBuilders';
 import { launchApp, launchSignedIn } from '../support/renderApp';
 import { fetchLoginCode } from '../support/server';
-import { expectText, fillField, pressButton, signInWithPassword } from '../support/userActions';
+import { expectText, fillField, openTab, pressButton, signInWithPassword } from '../support/userActions';
 
 let client;
 
@@ -37,6 +38,13 @@ describe('sign-in', () => {
     await signInWithPassword(client.email);
 
     await expectText(/Check your connection and try again/).finally(() => fetchSpy.mockRestore());
+  });
+
+  it('is disabled offline, with the reason', async () => {
+    await launchApp({ isConnected: false });
+
+    await expectText(/Reconnect to sign in/);
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled();
   });
 
   it('accepts a mailed code that is pasted with a space', async () => {
@@ -79,12 +87,15 @@ describe('roles', () => {
     expect(screen.getAllByLabelText(/ tab$/)).toHaveLength(3);
   });
 
-  it('adds the tab of a new role without another sign-in', async () => {
+  it('adds the tab and the data of a new role without another sign-in', async () => {
+    await savePlan({ planId: 'midsize-10', name: 'Midsize 10', hours: 10 });
     await launchSignedIn(client);
 
     await callAsStaff('updateAccount', { userId: client.userId, roles: ['client', 'member'] });
 
-    expect(await screen.findByLabelText('Jet Card tab')).toBeOnTheScreen();
+    await openTab('Jet Card');
+    await pressButton('Buy a jet card');
+    await expectText('Midsize 10');
   });
 
   it('removes the tab of a removed role', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { createAccount } from '../support/accountBuilders';
 import { callAsStaff, createFlight } from '../support/bookingBuilders';
@@ -76,6 +77,36 @@ describe('the thread', () => {
 
     await expectText('Use at most 4,000 characters.');
     expect(screen.getByLabelText('Message').props.value).toHaveLength(4001);
+  });
+
+  it('marks a refused message, and sends it after an edit', async () => {
+    const refuseFirstWrite = ({ database }) =>
+      jest.spyOn(database, 'createRecord').mockRejectedValueOnce({ reason: 'write-denied' });
+    await openThread((account) => launchSignedIn(account, { prepareServices: refuseFirstWrite }));
+    await fillField('Message', 'Breakfast for two');
+    await pressButton('Send');
+    await pressButton(/^Not sent/);
+    await pressButton('Edit');
+
+    fireEvent.changeText(await screen.findByDisplayValue('Breakfast for two'), 'Breakfast for three');
+    await pressButton('Send');
+
+    await expectRecords(client, 'messages', [{ body: 'Breakfast for three' }]);
+  });
+
+  it('loads older messages at the end of the list', async () => {
+    for (let index = 0; index < 31; index += 1) {
+      await sendStaffMessage(client, `Message ${index}`);
+    }
+    await launchSignedIn(client);
+    await openTab('Messages');
+    await expectText('Message 30');
+    const getList = () => screen.UNSAFE_getByType(FlatList);
+    expect(getList().props.data).toHaveLength(30);
+
+    fireEvent(getList(), 'endReached');
+
+    await waitFor(() => expect(getList().props.data).toHaveLength(31));
   });
 
   it('keeps a draft through a restart', async () => {

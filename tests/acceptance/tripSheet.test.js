@@ -59,8 +59,8 @@ async function openFlight(leg, { flightMinutes = 400, passengerIds = [] } = {}) 
 
 describe('times', () => {
   it.each([
-    ['KTEB', '2027-03-15T19:00', 400, 'EGGW', '5:40 AM GMT +1'],
-    ['RJTT', '2027-03-25T10:00', 420, 'PHNL', '10:00 PM HST −1'],
+    ['KTEB', '2027-03-15T19:00', 400, 'EGGW', '5:40 AM +1 GMT'],
+    ['RJTT', '2027-03-25T10:00', 420, 'PHNL', '10:00 PM −1 HST'],
   ])(
     'from %s at %s with %i minutes to %s read %s',
     async (fromIdent, departLocalTime, flightMinutes, toIdent, expectedArrival) => {

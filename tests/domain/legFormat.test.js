@@ -16,7 +16,7 @@ describe('formatArrivalTime', () => {
         encoding: 'utf8',
       });
 
-      expect(output).toMatch(/^5:40\sAM GMT \+1\n10:00\sPM HST −1\n$/);
+      expect(output).toMatch(/^5:40\sAM \+1 GMT\n10:00\sPM −1 HST\n$/);
     },
   );
 });

@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 
 import { addLocalMonths, convertLocalTimeToInstant } from '@aurelane/domain/localTime';
 
+const { DateTimeFormat } = Intl;
+
 const CONVERSIONS = [
   ['2027-03-28T01:30', 'America/Los_Angeles', '2027-03-28T08:30Z'],
   ['2027-03-14T02:30', 'Europe/London', '2027-03-14T02:30Z'],
@@ -28,6 +30,22 @@ describe('convertLocalTimeToInstant', () => {
 
   it('takes the earlier instant of a repeated time', () => {
     expect(convertLocalTimeToInstant('2027-11-07T01:30', 'America/New_York')).toBe(Date.parse('2027-11-07T05:30Z'));
+  });
+
+  it('converts in a zone that the device knows only by its older name', () => {
+    const rejectZone = () => {
+      throw new RangeError('Invalid timeZone');
+    };
+    const formatSpy = jest
+      .spyOn(Intl, 'DateTimeFormat')
+      .mockImplementation((locale, options) =>
+        options.timeZone === 'Asia/Kolkata' ? rejectZone() : new DateTimeFormat(locale, options),
+      );
+
+    const instant = convertLocalTimeToInstant('2027-01-15T09:30', 'Asia/Kolkata');
+
+    formatSpy.mockRestore();
+    expect(instant).toBe(Date.parse('2027-01-15T04:00Z'));
   });
 
   it('throws for a nonexistent time', () => {

@@ -62,6 +62,12 @@ describe('renderContractPdf', () => {
     expect(text).toContain(expected);
   });
 
+  it('transliterates a name in a script that the font lacks', async () => {
+    const { bytes } = await renderContract({ signerName: '王伟' });
+
+    expect(await extractPdfText(bytes)).toContain('WangWei');
+  });
+
   it('embeds the drawn signature', async () => {
     const { bytes } = await renderContract({ signaturePng: createPng({ width: 777 }) });
 

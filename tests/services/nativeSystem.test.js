@@ -1,3 +1,4 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import '../support/nativeModules';
 
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
@@ -174,13 +175,23 @@ describe('calendarService', () => {
   });
 });
 
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
+
 describe('contactsService', () => {
-  it('fills the system form through the class API', async () => {
+  it('fills the system form with the name and phone number', async () => {
     await contactsService.presentNewContact({ displayName: 'Ana de Vries', phone: '+1 212 555 0100' });
 
-    expect(expoModules.ExpoContactsNext.Contact.presentCreateForm.mock.calls).toMatchObject([
-      [{ givenName: 'Ana', familyName: 'de Vries', phones: [{ number: '+1 212 555 0100' }] }],
-    ]);
+    const [presentForm, expectedArguments] = Platform.select({
+      ios: [
+        expoModules.ExpoContactsNext.Contact.presentCreateForm,
+        [{ givenName: 'Ana', familyName: 'de Vries', phones: [{ number: '+1 212 555 0100' }] }],
+      ],
+      android: [
+        startActivityAsync,
+        ['android.intent.action.INSERT', { extra: { name: 'Ana de Vries', phone: '+1 212 555 0100' } }],
+      ],
+    });
+    expect(presentForm.mock.calls).toMatchObject([expectedArguments]);
   });
 });
 

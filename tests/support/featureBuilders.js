@@ -15,7 +15,7 @@ export const {
   seedScan: createScan,
 } = requireNative('./dev/server/seed/sampleFiles.js');
 
-export function buildPassengerFields(overrides = {}) {
+function buildPassengerFields(overrides = {}) {
   return {
     fullName: 'James Whitmore',
     dob: '1971-11-03',

@@ -9,8 +9,10 @@ import {
 } from './bookingRecords.js';
 import { releaseTrip } from './tripReservation.js';
 import { runTransaction } from '../core/transaction.js';
+import { mailOperations } from '../notifications/mailOperations.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 
+/** Resolves with the request as it was before the change. */
 function closeFlightRequest(firestore, userId, requestId, fields) {
   return runTransaction(firestore, async (transaction) => {
     const request = await requireRequest(transaction, userId, requestId);
@@ -33,8 +35,14 @@ function closeFlightRequest(firestore, userId, requestId, fields) {
   });
 }
 
-export async function cancelFlightRequest({ firestore }, caller, { requestId }) {
-  await closeFlightRequest(firestore, caller.userId, requestId, { status: 'cancelled' });
+export async function cancelFlightRequest(dependencies, caller, { requestId }) {
+  const { status, legs } = await closeFlightRequest(dependencies.firestore, caller.userId, requestId, {
+    status: 'cancelled',
+  });
+  // The request leaves the staff queue, while operations may already be holding an aircraft for it.
+  if (status === 'accepted') {
+    await mailOperations(dependencies, `${caller.name} cancelled the accepted request for ${formatTripLabel(legs)}`);
+  }
 }
 
 export async function declineFlightRequest(dependencies, _caller, { userId, requestId, reason }) {

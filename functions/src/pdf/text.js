@@ -1,15 +1,23 @@
 // A paragraph is `{ text, style }`, with a style from TEXT_STYLES. A box is `{ x, y, width, align }`.
 // Text that fits on one line bypasses pdfkit's line wrapper, which is slow over a statement's 8,000 cells.
 
+import transliterate from 'any-ascii';
+
+const UNSUPPORTED_SCRIPT_PATTERN =
+  /[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\n -\u036f\u2000-\u214f\u2212]+/gu;
+
 function applyStyle(document, { font, size, characterSpacing, lineGap = 0 }) {
   document.font(font, size);
   return { characterSpacing, lineGap };
 }
 
-/** Noto Sans has no glyph for control characters or for a route's arrow, which would print as boxes. */
+/** Noto Sans would print a box for a control character, a route's arrow, or a script such as Chinese or Arabic. */
 function replaceUnprintableCharacters(text, { shouldKeepLineBreaks }) {
   const controlCharacterPattern = shouldKeepLineBreaks ? /(?!\n)\p{Cc}/gu : /\p{Cc}/gu;
-  return text.replace(controlCharacterPattern, ' ').replace(/[→⇄↔]/g, '–');
+  return text
+    .replace(controlCharacterPattern, ' ')
+    .replace(/[→⇄↔]/g, '–')
+    .replace(UNSUPPORTED_SCRIPT_PATTERN, (run) => transliterate(run));
 }
 
 // pdfkit shapes each distinct word once, at over ten times the cost of drawing it, and most numbers in a ledger are

@@ -1,6 +1,6 @@
 import { formatHours } from '@aurelane/domain/hours';
 import { formatPrice } from '@aurelane/domain/money';
-import { formatCount } from '@aurelane/domain/text';
+import { formatCount, joinDetails } from '@aurelane/domain/text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -27,22 +27,20 @@ function PlanCard({ plan, isSelected, onPress }) {
       <View style={layout.row}>
         <View style={layout.fill}>
           <AppText variant="heading">{plan.name}</AppText>
-          {Boolean(plan.description) && <AppText variant="caption">{plan.description}</AppText>}
+          <AppText variant="caption">
+            {joinDetails(plan.description, `Valid ${formatCount(plan.validityMonths, 'month')}`)}
+          </AppText>
         </View>
         <SelectionMark isSelected={isSelected} />
       </View>
       <Divider bold />
       <View style={layout.wrappingSpreadRow}>
         <Figure
-          label={`Valid ${formatCount(plan.validityMonths, 'month')}`}
+          label={`At ${formatPrice(plan.hourlyRateCents, plan.currency)} an hour`}
           value={formatHours(plan.hours)}
           tone="accent"
         />
-        <Figure
-          label={`${formatPrice(plan.hourlyRateCents, plan.currency)} an hour, plus tax`}
-          value={formatPrice(plan.price.totalCents, plan.currency)}
-          align="right"
-        />
+        <Figure label="Total with tax" value={formatPrice(plan.price.totalCents, plan.currency)} align="right" />
       </View>
     </Card>
   );

@@ -32,7 +32,7 @@ export default function DocumentsScreen({ navigation }) {
     <Screen title="Documents" updatedAt={result.updatedAt} isScrollable={false}>
       <RecordList
         result={result}
-        items={filterByText(documents, query, (document) => document.title)}
+        items={filterByText(documents, query, (document) => `${document.title} ${DOCUMENT_KIND_LABELS[document.kind]}`)}
         shape="row"
         renderItem={(document) => <DocumentRow document={document} />}
         pinnedHeader={

@@ -5,16 +5,18 @@ import LockScreen from './LockScreen';
 import LockSetupScreen from './LockSetupScreen';
 import BrandHero from '../../components/BrandHero';
 import { useLock } from '../../context/lockHooks';
+import { isSetupPending } from '../../stores/lockStore';
 import { colors, layout } from '../../styles/tokens';
 
-function getOverlay({ isRestored, isLocked, isEnabled, hasSeenSetup, enrolledLevel, appStatus }) {
+function getOverlay(lock) {
+  const { isRestored, isLocked, isEnabled, appStatus } = lock;
   if (!isRestored) {
     return <View />;
   }
   if (isLocked) {
     return <LockScreen />;
   }
-  if (!hasSeenSetup && enrolledLevel === 'biometric') {
+  if (isSetupPending(lock)) {
     return <LockSetupScreen />;
   }
   return isEnabled && appStatus !== 'active' ? <BrandHero /> : null;

@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
 import BrandHero from '../../components/BrandHero';
 import Icon from '../../components/Icon';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { layout, spacing } from '../../styles/tokens';
 
 export default function LockLayout({ title, message, children }) {
+  useAnnouncement(message);
   const insets = useSafeAreaInsets();
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.content}>
@@ -16,7 +18,7 @@ export default function LockLayout({ title, message, children }) {
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
-        <AppText aria-live="polite" variant="caption" align="center">
+        <AppText variant="caption" align="center">
           {message}
         </AppText>
       </View>

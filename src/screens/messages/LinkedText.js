@@ -5,6 +5,8 @@ import { useServices } from '../../context/ServicesContext';
 import { splitTextLinks } from '../../utils/textLinks';
 import { useToastAction } from '../common/useAction';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export default function LinkedText({ text, tone }) {
   const { linking } = useServices();
   const openUrl = useToastAction(linking.openUrl).runAction;
@@ -13,7 +15,7 @@ export default function LinkedText({ text, tone }) {
       {splitTextLinks(text).map((segment, index) =>
         segment.url ? (
           <AppText key={index} role="link" tone={tone} onPress={() => openUrl(segment.url)} style={styles.link}>
-            {segment.text}
+            {segment.text.replaceAll(' ', NO_BREAK_SPACE)}
           </AppText>
         ) : (
           segment.text

@@ -10,7 +10,7 @@ import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import { useSession } from '../../context/SessionContext';
 import { NOTIFICATIONS_QUERY } from '../../stores/queries';
-import { layout, spacing } from '../../styles/tokens';
+import { colors, layout, radii, spacing } from '../../styles/tokens';
 
 const BANNER_DURATION_MS = 6000;
 
@@ -82,6 +82,12 @@ export default function NotificationBanner() {
 }
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', left: spacing.xs, right: spacing.xs },
+  banner: {
+    position: 'absolute',
+    left: spacing.xs,
+    right: spacing.xs,
+    borderRadius: radii.card,
+    boxShadow: `0 12px 24px 8px ${colors.scrim}`,
+  },
   card: { ...layout.row, gap: 0, paddingVertical: 0, paddingRight: spacing.xxs },
 });

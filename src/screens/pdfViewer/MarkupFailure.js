@@ -16,7 +16,7 @@ export default function MarkupFailure({ action, onRetry }) {
   return (
     <View style={styles.banner}>
       <Icon name="alert-circle-outline" tone="danger" />
-      <AppText role="alert" aria-live="polite" variant="captionStrong" tone="danger" style={layout.fill}>
+      <AppText role="alert" accessibilityLiveRegion="polite" variant="captionStrong" tone="danger" style={layout.fill}>
         {message}
       </AppText>
       <TextButton label="Retry" aria-label={retryLabel} onPress={onRetry} />

@@ -6,6 +6,7 @@ import { getPageFrame } from './pageFrame';
 import PagePlaceholder from './PagePlaceholder';
 import StrokeLayer from './StrokeLayer';
 import { getTransform } from './useZoom';
+import { colors } from '../../styles/tokens';
 
 /** One page with its strokes, at its offset from `scrollPosition`. Only the current page is zoomed and drawn on. */
 export default function PageSlide({
@@ -49,5 +50,12 @@ export default function PageSlide({
 }
 
 const styles = StyleSheet.create({
-  slide: { position: 'absolute', borderRadius: 4, overflow: 'hidden' },
+  slide: {
+    position: 'absolute',
+    borderRadius: 4,
+    overflow: 'hidden',
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.outline,
+  },
 });

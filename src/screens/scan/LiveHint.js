@@ -5,10 +5,13 @@ import { getPrimaryDefect, SCAN_DEFECTS } from './scanDefects';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import StatusChip from '../../components/StatusChip';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { colors, layout, radii, spacing, toneColors } from '../../styles/tokens';
 
 export default function LiveHint({ evaluation: { defects, corners, width, height } }) {
   const defect = getPrimaryDefect(defects);
+  const advice = defect?.advice ?? 'Looks good. Take the photo.';
+  useAnnouncement(advice);
   const tone = defect ? 'accent' : 'success';
   return (
     <>
@@ -32,10 +35,10 @@ export default function LiveHint({ evaluation: { defects, corners, width, height
         </Svg>
       )}
       <View style={styles.hint}>
-        <View aria-live="polite" style={styles.advice}>
+        <View style={styles.advice}>
           <Icon name={defect?.icon ?? 'checkmark-circle'} tone={tone} />
           <AppText variant="label" style={layout.shrink}>
-            {defect?.advice ?? 'Looks good. Take the photo.'}
+            {advice}
           </AppText>
         </View>
         <View style={styles.checks}>

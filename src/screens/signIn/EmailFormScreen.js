@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 
 import EmailField from './EmailField';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import OnlineButton from '../common/OnlineButton';
 import Screen from '../common/Screen';
 import { useFormAction } from '../common/useAction';
 
@@ -19,7 +19,12 @@ export default function EmailFormScreen({ title, explanation, submitLabel, initi
       <AppText tone="subdued">{explanation}</AppText>
       <EmailField control={form.control} autoFocus={!initialEmail} enterKeyHint="send" onSubmitEditing={submitForm} />
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
-      <Button label={submitLabel} isPending={isPending} onPress={submitForm} />
+      <OnlineButton
+        offlineMessage="You’re offline. Reconnect to continue."
+        label={submitLabel}
+        isPending={isPending}
+        onPress={submitForm}
+      />
     </Screen>
   );
 }

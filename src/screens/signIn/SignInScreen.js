@@ -18,6 +18,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSessionState } from '../../context/SessionContext';
 import { spacing } from '../../styles/tokens';
 import { getErrorMessage } from '../../utils/errorMessages';
+import OnlineButton from '../common/OnlineButton';
 import { useFormAction } from '../common/useAction';
 
 // Keeps the Sign in button above the keyboard while the password field has focus.
@@ -67,7 +68,12 @@ export default function SignInScreen({ navigation }) {
         />
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
         <TextButton label="Forgot password?" onPress={() => openWithEmail('PasswordReset')} style={styles.forgot} />
-        <Button label="Sign in" isPending={isPending} onPress={submitForm} />
+        <OnlineButton
+          offlineMessage="You’re offline. Reconnect to sign in."
+          label="Sign in"
+          isPending={isPending}
+          onPress={submitForm}
+        />
         <Button label="Email me a code" variant="outline" onPress={() => openWithEmail('CodeRequest')} />
         <Footnote>Accounts are opened by your concierge.</Footnote>
       </View>
