@@ -4,19 +4,16 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { openPhone } from './phone.mjs';
+import { DEVICES, openPhone } from './phone.mjs';
 import { servePreview } from './servePreview.mjs';
 import { launchChromium } from '../../scripts/launchChromium.mjs';
 import { ROOT_DIRECTORY } from '../server/environment.js';
+import { assertIndexesDeclared } from '../server/indexCheck.js';
 import { runScript } from '../server/processes/runScript.js';
 import { startBackend } from '../server/processes/startBackend.js';
 import { seedDatabase } from '../server/seed/seedDatabase.js';
 
 const SCENE_DIRECTORY = path.join(import.meta.dirname, 'scenes');
-const DEVICES = {
-  regular: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-  compact: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
-};
 
 async function loadScenes(fileNames) {
   const selectedNames = fileNames.length > 0 ? fileNames.map((name) => `${name}.mjs`) : readdirSync(SCENE_DIRECTORY);
@@ -48,5 +45,6 @@ await runScript(async (addCleanup) => {
   if (failedSceneNames.length > 0) {
     throw new Error(`Scenes failed: ${failedSceneNames.join(', ')}`);
   }
+  await assertIndexesDeclared();
   console.log(`Captured ${scenes.length} scenes in ${outputDirectory}`);
 });

@@ -3,7 +3,12 @@ import path from 'node:path';
 import { TEST_ACCOUNTS } from '../server/environment.js';
 
 const ANIMATION_DURATION_MS = 700;
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 60_000;
+
+export const DEVICES = {
+  regular: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  compact: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+};
 
 /** Opens the preview in a new browser context, and returns the actions that scenes use. */
 export async function openPhone(browser, { url, device, outputDirectory, initScript }) {

@@ -5,7 +5,7 @@ export const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 export const PROJECT_ID = 'demo-aurelane';
 export const LOOPBACK_HOST = '127.0.0.1';
 
-const readJson = (relativePath) => JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8'));
+export const readJson = (relativePath) => JSON.parse(readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8'));
 const { emulators } = readJson('firebase.dev.json');
 
 export const TEST_ACCOUNTS = readJson('dev/testAccounts.json');

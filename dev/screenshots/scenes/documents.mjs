@@ -5,7 +5,7 @@ const { accounts } = TEST_ACCOUNTS;
 export async function captureDocuments(phone) {
   await phone.signIn(accounts.allRoles);
   await phone.pressButton('Documents');
-  await phone.waitForText('Statement, N482AL');
+  await phone.waitForText('2 pages');
   await phone.captureScreen('documents');
   await phone.pressControl('radio', 'Contracts');
   await phone.pressButton(/^Jet Card agreement/);

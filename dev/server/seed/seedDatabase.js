@@ -56,7 +56,7 @@ async function seedOwner(account, aircraftFields, statementCount) {
   await seedStatements(account, aircraftId, statementCount);
 }
 
-async function seedAllRolesAccount(account) {
+export async function seedAllRolesAccount(account, { tailNumber, statementCount }) {
   const passengerIds = await seedPassengers(account, [
     ['Eleanor Whitmore', '1974-05-12', 61, 'passport', '561904821', 2100],
     ['James Whitmore', '1971-11-03', 84, 'passport', '548229930', 1500],
@@ -67,7 +67,7 @@ async function seedAllRolesAccount(account) {
     passengerIds.slice(0, 3).map((passengerId) => seedScan(account, passengerId, Date.now() - 20 * DAY_MS)),
   );
   await seedMember(account);
-  await seedOwner(account, { tailNumber: 'N482AL', type: 'Embraer Praetor 600', openingHours: 1820.4 }, 12);
+  await seedOwner(account, { tailNumber, type: 'Praetor 600', openingHours: 1820.4 }, statementCount);
   await seedTrip(account, {
     stage: 'confirmed',
     legs: [buildLegInput('KTEB', 'KASE', 6)],
@@ -83,7 +83,7 @@ async function seedCharterClient(account) {
   const passengerIds = await seedPassengers(account, [
     ['Daniel Okafor', '1983-07-30', 88, 'licence', 'D81207765', 900],
   ]);
-  const managedAircraft = { aircraftType: 'Embraer Praetor 600', tailNumber: 'N482AL' };
+  const managedAircraft = { aircraftType: 'Praetor 600', tailNumber: 'N482AL' };
   await seedTrips(account, [
     {
       stage: 'completed',
@@ -115,9 +115,9 @@ export async function seedDatabase() {
   await seedMemberOffers();
   await seedAccount(accounts.empty);
 
-  await seedAllRolesAccount(accounts.allRoles);
+  await seedAllRolesAccount(accounts.allRoles, { tailNumber: 'N482AL', statementCount: 12 });
   await seedCharterClient(accounts.client);
-  await seedOwner(accounts.owner, { tailNumber: 'N917AL', type: 'Bombardier Challenger 3500', openingHours: 640 }, 3);
+  await seedOwner(accounts.owner, { tailNumber: 'N917AL', type: 'Challenger 3500', openingHours: 640 }, 3);
   await seedMember(accounts.member);
   await seedTrip(accounts.member, {
     stage: 'quoted',

@@ -81,7 +81,7 @@ export async function seedTrip(account, { stage, ageHours = 3, aircraft, cardFli
     await invokeAt(arriveAt, 'completeFlight', staff, {
       userId,
       flightId: requestId,
-      actualMinutes: flightMinutes.map((minutes) => minutes - 4),
+      actualMinutes: flightMinutes.map((minutes) => minutes - (minutes % 6)),
     });
   }
   return requestId;
