@@ -4,6 +4,9 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: './',
   plugins: [react()],
-  // The airport table and its search index are 2.2 MB of the bundle.
-  build: { chunkSizeWarningLimit: 4000 },
+  build: {
+    // The airport tables are 2 MB of string constants, and inlining would copy them to their call sites.
+    rolldownOptions: { optimization: { inlineConst: false } },
+    chunkSizeWarningLimit: 4000,
+  },
 });

@@ -22,7 +22,13 @@ export async function startConsoleServer(port) {
  */
 export async function serveConsoleBuild(root = DEV_CONFIG.root) {
   const siteDirectory = await mkdtemp(path.join(tmpdir(), 'aurelane-console-'));
-  await build(mergeConfig(DEV_CONFIG, { root, envDir: false, build: { outDir: path.join(siteDirectory, 'staff') } }));
+  await build(
+    mergeConfig(DEV_CONFIG, {
+      root,
+      envDir: false,
+      build: { outDir: path.join(siteDirectory, 'staff'), emptyOutDir: true },
+    }),
+  );
   const server = await preview({
     configFile: false,
     appType: 'mpa',

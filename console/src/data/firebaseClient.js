@@ -1,13 +1,15 @@
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore, memoryEagerGarbageCollector, memoryLocalCache } from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 
 export function createFirebaseClient({ apiKey, projectId, functionsUrl }) {
   const app = initializeApp({ apiKey, projectId });
+  // A document leaves memory with its last listener, so no client's data outlives a sign-out.
+  const localCache = memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() });
   return {
     auth: initializeAuth(app, { persistence: browserLocalPersistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, { localCache }),
     functions: getFunctions(app, functionsUrl),
     functionsUrl,
   };

@@ -6,10 +6,22 @@ import { use, useEffect, useMemo, useState } from 'react';
 import { ClientContext } from './contexts';
 import { buildPageQuery, PAGE_SIZE } from './queries';
 
-/** With no connection, Firestore reports an empty snapshot from its cache, which must not read as an empty list. */
-function convertSnapshotToResult(snapshot) {
-  const isEmpty = snapshot.empty ?? !snapshot.exists();
-  return isEmpty && snapshot.metadata.fromCache ? { error: { code: 'unavailable' } } : { snapshot };
+/**
+ * Until the server answers, a snapshot holds only what other listeners cached. That partial result is skipped. An
+ * empty one arrives only when there is no connection, and must not read as an empty list.
+ */
+function listenToServer(source, onResult) {
+  let hasSynced = false;
+
+  function handleSnapshot(snapshot) {
+    hasSynced ||= !snapshot.metadata.fromCache;
+    if (hasSynced) {
+      onResult({ snapshot });
+    } else if (snapshot.empty ?? !snapshot.exists()) {
+      onResult({ error: { code: 'unavailable' } });
+    }
+  }
+  return onSnapshot(source, { includeMetadataChanges: true }, handleSnapshot, (error) => onResult({ error }));
 }
 
 function useSnapshot(source) {
@@ -17,13 +29,7 @@ function useSnapshot(source) {
   const [retryCount, setRetryCount] = useState(0);
 
   useEffect(
-    () =>
-      onSnapshot(
-        source,
-        { includeMetadataChanges: true },
-        (nextSnapshot) => setResult({ source, retryCount, ...convertSnapshotToResult(nextSnapshot) }),
-        (listenerError) => setResult({ source, retryCount, error: listenerError }),
-      ),
+    () => listenToServer(source, (nextResult) => setResult({ source, retryCount, ...nextResult })),
     [source, retryCount],
   );
 

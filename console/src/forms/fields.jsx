@@ -1,5 +1,6 @@
 import { convertInstantToDeviceTime } from '@aurelane/domain/dateFormat';
 import { Group, NativeSelect, NumberInput, Stack, Textarea, TextInput } from '@mantine/core';
+import { useState } from 'react';
 
 import { useField } from './useField';
 
@@ -61,22 +62,31 @@ export function InstantField({ name, ...inputProps }) {
   );
 }
 
-/** The form value is a number, or null when the field is blank. */
-export function NumberField({ name, onEdit, ...inputProps }) {
+/** The form value is the typed number times `scale`, or null when the field is blank. */
+export function NumberField({ name, scale = 1, onEdit, ...inputProps }) {
   const { value, onChange, ...field } = useField(name);
+  const [typedText, setTypedText] = useState('');
 
-  function changeValue({ floatValue }, { source }) {
+  function parseText(text) {
+    const number = Number.parseFloat(text);
+    return Number.isNaN(number) ? null : Math.round(number * 100) / (100 / scale);
+  }
+
+  function changeText({ value: text }, { source }) {
     if (source === 'event') {
-      onChange(floatValue ?? null);
+      setTypedText(text);
+      onChange(parseText(text));
       onEdit?.();
     }
   }
 
+  // Text such as "-0." has no number that displays as it, so it stays for as long as it matches the form value.
+  const valueText = typeof value === 'number' ? String(value / scale) : '';
   return (
     <NumberInput
       {...field}
-      value={value ?? ''}
-      onValueChange={changeValue}
+      value={parseText(typedText) === value ? typedText : valueText}
+      onValueChange={changeText}
       hideControls
       withKeyboardEvents={false}
       allowNegative={false}
@@ -86,20 +96,7 @@ export function NumberField({ name, onEdit, ...inputProps }) {
   );
 }
 
-/** The form value is an integer count of hundredths, such as cents or basis points, or null when blank. */
-export function HundredthsField({ name, ...inputProps }) {
-  const { value, onChange, ...field } = useField(name);
-  return (
-    <NumberInput
-      {...field}
-      defaultValue={typeof value === 'number' ? value / 100 : ''}
-      onChange={(number) => onChange(number === '' ? null : Math.round(Number(number) * 100))}
-      hideControls
-      allowNegative={false}
-      decimalScale={2}
-      thousandSeparator=","
-      allowedDecimalSeparators={['.']}
-      {...inputProps}
-    />
-  );
+/** The form value is an integer count of hundredths, such as cents or basis points. */
+export function HundredthsField(props) {
+  return <NumberField scale={100} decimalScale={2} thousandSeparator="," allowedDecimalSeparators={['.']} {...props} />;
 }

@@ -164,6 +164,8 @@ a.row-link {
 }
 
 .mantine-Modal-content {
+  /* Keeps a focused field clear of the sticky header and footer. */
+  scroll-padding-block: 100px 140px;
   border: 1px solid var(--color-divider);
 }
 

@@ -59,7 +59,7 @@ export const theme = createTheme({
       defaultProps: {
         radius: 20,
         padding: 'lg',
-        overlayProps: { backgroundOpacity: 0.7 },
+        overlayProps: { backgroundOpacity: 0.6 },
         closeButtonProps: { 'aria-label': 'Close' },
       },
     },

@@ -54,7 +54,7 @@ const TEXT_BY_REASON = {
   'role-required': 'The account lacks the role that this needs. If your own roles changed, sign in again.',
   'statement-changed': 'A colleague has just posted this month. Check theirs before you post a revision.',
   'tail-number-exists': 'Another aircraft already has this tail number.',
-  'too-few-seats': ({ seats }) => `This trip has more passengers than ${formatCount(seats, 'seat')}.`,
+  'too-few-seats': ({ seats }) => `An aircraft with ${formatCount(seats, 'seat')} is too small for this party.`,
   unauthenticated: 'Your session has ended. Sign in again.',
 };
 

@@ -1,12 +1,14 @@
 import { accountUpdateSchema, newAccountSchema, userReferenceSchema } from '@aurelane/domain/account';
 import { useState } from 'react';
 import { useNavigate } from 'react-router';
+import { z } from 'zod';
 
 import AccessFields, { allowBlankConcierge, getConciergeValues } from './AccessFields';
 import Notice from '../../components/Notice';
 import { TextField } from '../../forms/fields';
 import FormDialog from '../../forms/FormDialog';
 import { useNewId } from '../../hooks/useNewId';
+import { pickChangedValues } from '../../utils/formValues';
 
 const ACCESS_DIALOG_PROPS = {
   disabled: {
@@ -46,13 +48,15 @@ export function CreateAccountDialog() {
 }
 
 export function EditAccountDialog({ account: { id: userId, roles, concierge } }) {
+  const [initialValues] = useState({ roles, concierge: getConciergeValues(concierge) });
+  const pickChanges = (values) => ({ userId, ...pickChangedValues(values, initialValues) });
   return (
     <FormDialog
       title="Roles and concierge"
       description="Changes reach their app at once."
       operation="updateAccount"
-      schema={allowBlankConcierge(accountUpdateSchema)}
-      defaultValues={{ userId, roles, concierge: getConciergeValues(concierge) }}
+      schema={z.preprocess(pickChanges, allowBlankConcierge(accountUpdateSchema))}
+      defaultValues={initialValues}
       submitLabel="Save changes"
       successText="Account updated."
     >

@@ -19,6 +19,7 @@ function MaintenanceDialog({ aircraft, maintenanceWindow }) {
     <FormDialog
       title={maintenanceWindow ? 'Edit maintenance' : 'Schedule maintenance'}
       description={`Times are local to ${getAirport(aircraft.homeIdent).name}.`}
+      size={580}
       operation="saveMaintenanceWindow"
       schema={maintenanceWindowSchema}
       defaultValues={{

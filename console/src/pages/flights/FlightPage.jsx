@@ -72,7 +72,7 @@ function FlightDetail({ flight }) {
       parentPath={`/flights?view=${flight.status}`}
       actions={<FlightActions flight={flight} />}
     >
-      {flight.cancelReason && <Notice>Cancelled: {flight.cancelReason}</Notice>}
+      {flight.cancelReason && <Notice>Reason given: {flight.cancelReason}</Notice>}
       {flight.status === 'confirmed' && flight.passengersChangedAt && (
         <Notice>
           <InstantText prefix="The client changed the passengers" instant={flight.passengersChangedAt} />.

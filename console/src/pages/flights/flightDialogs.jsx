@@ -1,27 +1,43 @@
 import { flightCancellationSchema, flightCompletionSchema, flightUpdateSchema } from '@aurelane/domain/flight';
 import { formatHours } from '@aurelane/domain/hours';
 import { formatRoute } from '@aurelane/domain/legFormat';
+import { useState } from 'react';
+import { z } from 'zod';
 
 import Notice from '../../components/Notice';
 import { FieldRow, FieldSection, LocalTimeField, MultilineField, NumberField, TextField } from '../../forms/fields';
 import FormDialog from '../../forms/FormDialog';
+import { pickChangedValues } from '../../utils/formValues';
 import { allowBlankFbos, CrewFields, FboFields, getFboValues } from '../trips/dispatchFields';
 
-export function UpdateFlightDialog({ flight }) {
-  const { userId, id: flightId, tailNumber, aircraftType, seats, crew } = flight;
-  const legs = flight.legs.map((leg) => ({
+function buildUpdateFormProps({ userId, id: flightId, tailNumber, aircraftType, seats, crew, legs }) {
+  const initialValues = { tailNumber, aircraftType, seats, crew };
+  const initialLegs = legs.map((leg) => ({
     departLocalTime: leg.departLocalTime,
     flightMinutes: leg.flightMinutes,
     ...getFboValues(leg),
   }));
+  const pickChanges = (values) => ({
+    userId,
+    flightId,
+    ...pickChangedValues(values, initialValues),
+    legs: values.legs.map((leg, legIndex) => pickChangedValues(leg, initialLegs[legIndex])),
+  });
+  return {
+    schema: z.preprocess(pickChanges, allowBlankFbos(flightUpdateSchema)),
+    defaultValues: { ...initialValues, legs: initialLegs },
+  };
+}
+
+export function UpdateFlightDialog({ flight }) {
+  const [formProps] = useState(() => buildUpdateFormProps(flight));
   return (
     <FormDialog
       title="Update flight"
       description={`${flight.clientName} is told what changed. The price and card hours stay as quoted, and an FBO left blank stays as it is.`}
       size={760}
       operation="updateFlight"
-      schema={allowBlankFbos(flightUpdateSchema)}
-      defaultValues={{ userId, flightId, tailNumber, aircraftType, seats, crew, legs }}
+      {...formProps}
       submitLabel="Save changes"
       successText="Flight updated."
     >

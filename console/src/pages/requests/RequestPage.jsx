@@ -61,7 +61,7 @@ function RequestDetail({ request, emptyLeg, aircraft }) {
       parentPath="/requests"
       actions={<RequestActions request={request} emptyLeg={emptyLeg} aircraft={aircraft} />}
     >
-      {request.declineReason && <Notice>Declined: {request.declineReason}</Notice>}
+      {request.declineReason && <Notice>Reason given: {request.declineReason}</Notice>}
       <Columns aside={aside}>
         <ItineraryPanel legs={request.legs} />
         <QuotesPanel request={request} />

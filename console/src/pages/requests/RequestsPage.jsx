@@ -6,6 +6,7 @@ import { getRequestPath, REQUEST_KIND_COLUMN, REQUEST_STATUS_COLUMN } from './re
 import InstantText from '../../components/InstantText';
 import Page from '../../components/Page';
 import QueryTable from '../../components/QueryTable';
+import Summary from '../../components/Summary';
 import ViewTabs from '../../components/ViewTabs';
 import { queryAllRequests, queryRequestQueue, queryRequestsWithClient } from '../../data/queries';
 import DialogButton from '../../forms/DialogButton';
@@ -14,7 +15,7 @@ import { CLIENT_COLUMN, DEPARTURE_COLUMN, PASSENGERS_COLUMN, ROUTE_COLUMN } from
 
 function WaitingTime({ startTime }) {
   const elapsedMs = useCurrentTime() - startTime;
-  return elapsedMs < MINUTE_MS ? 'Just in' : formatCountdown(elapsedMs);
+  return <Summary title={elapsedMs < MINUTE_MS ? 'Just in' : formatCountdown(elapsedMs)} />;
 }
 
 const COLUMNS = [

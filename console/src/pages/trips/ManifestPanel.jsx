@@ -2,15 +2,15 @@ import { formatFullDate } from '@aurelane/domain/dateFormat';
 import { formatMaskedId, ID_TYPE_LABELS } from '@aurelane/domain/passenger';
 import { countMissingNames, findReadinessIssue } from '@aurelane/domain/passengerReadiness';
 import { formatCount, joinDetails } from '@aurelane/domain/text';
-import { ActionIcon, Group, Stack } from '@mantine/core';
+import { ActionIcon, Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
-import { IoEyeOffOutline, IoEyeOutline, IoPeopleOutline } from 'react-icons/io5';
+import { IoEyeOffOutline, IoEyeOutline } from 'react-icons/io5';
 
 import Chip from '../../components/Chip';
 import DataTable from '../../components/DataTable';
 import FileButton from '../../components/FileButton';
 import Panel from '../../components/Panel';
-import { EmptyState, QueryResult } from '../../components/states';
+import { QueryResult } from '../../components/states';
 import Summary from '../../components/Summary';
 import { callOperation } from '../../data/firebaseClient';
 import { queryManifest, queryScans } from '../../data/queries';
@@ -18,7 +18,9 @@ import { useRecords } from '../../data/useRecords';
 import { useAction } from '../../hooks/useAction';
 
 const NO_NAMES_STATE = (
-  <EmptyState icon={IoPeopleOutline} title="No names yet" text="The client adds passengers in the app." />
+  <Text c="dimmed" px="md" pb="md">
+    Nobody is named. The client adds passengers in the app.
+  </Text>
 );
 
 function PassengerId({ passenger }) {
@@ -87,7 +89,12 @@ function PassengerTable({ trip }) {
   ];
   return (
     <QueryResult result={useRecords(queryManifest(trip))} empty={NO_NAMES_STATE}>
-      {(passengers) => <DataTable columns={columns} rows={passengers} />}
+      {(passengers) => (
+        <DataTable
+          columns={columns}
+          rows={passengers.toSorted((first, second) => first.fullName.localeCompare(second.fullName))}
+        />
+      )}
     </QueryResult>
   );
 }
