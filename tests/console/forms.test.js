@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+
+import { PAGE_SIZE } from '../../console/src/data/queries';
+import { createAccount } from '../support/accountBuilders';
+import { buildLegInput, callAs, createRequest } from '../support/bookingBuilders';
+import { createClientMessage, setUpConsole } from '../support/consoleBrowser';
+import { createMember, createOwnerWithAircraft } from '../support/featureBuilders';
+import { fetchUserRecords } from '../support/server';
+
+const { openAsStaff } = setUpConsole();
+
+async function openFilledQuoteForm(client) {
+  const request = await createRequest(client);
+  const driver = await openAsStaff(`/requests/${client.userId}/${request.id}`);
+  await driver.pressButton('Issue quote');
+  await driver.fillFields({ 'Aircraft type': 'Challenger 350', Seats: '9', Price: '49450' });
+  return { driver, request };
+}
+
+describe('a console form', () => {
+  it('says why an action was refused, and keeps its values', async () => {
+    const client = await createAccount();
+    const { driver, request } = await openFilledQuoteForm(client);
+    await callAs(client, 'cancelFlightRequest', { requestId: request.id });
+
+    await driver.pressButton('Send quote');
+
+    expect(await driver.dialog.getByRole('alert').innerText()).toContain(
+      'This request has changed since you opened it',
+    );
+    expect(await driver.getField('Aircraft type').inputValue()).toBe('Challenger 350');
+  });
+
+  it('creates one record when it is sent again after a lost response', async () => {
+    const client = await createAccount();
+    const { driver } = await openFilledQuoteForm(client);
+    await driver.page.route('**/issueQuote', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+    await driver.pressButton('Send quote');
+    await driver.waitForText('That didn’t go through');
+    await driver.submitDialog('Send quote');
+
+    expect(await fetchUserRecords(client, 'quotes')).toHaveLength(1);
+  });
+
+  it('keeps card hours that staff typed when the flight time changes', async () => {
+    const member = await createMember({ balanceHours: 50 });
+    const { driver } = await openFilledQuoteForm(member);
+    await driver.waitForText('Proposed:');
+
+    await driver.getField('Card hours').clear();
+    await driver.getField('Card hours').pressSequentially('4.05');
+    await driver.fillFields({ 'Minutes, TEB → ASE': '300' });
+    await driver.submitDialog('Send quote');
+
+    expect(await fetchUserRecords(member, 'quotes')).toMatchObject([{ cardHours: 4.05 }]);
+  });
+
+  it('shows the domain’s error for a missing concierge', async () => {
+    const driver = await openAsStaff('/accounts');
+
+    await driver.pressButton('New account');
+    await driver.fillFields({ 'Full name': 'Amara Sethi', Email: 'amara@example.com' });
+    await driver.pressButton('Create account');
+
+    expect(await driver.dialog.getByRole('alert').innerText()).toBe('Assign a concierge.');
+  });
+
+  it('lists a CSV file’s errors by row, and posts nothing', async () => {
+    const { owner, aircraft } = await createOwnerWithAircraft();
+    const csvText = 'category,description,amount\nFuel,Uplift,see invoice\nCrew,Hotels,250.00\nHangar,Rent,unknown';
+    const driver = await openAsStaff(`/aircraft/${owner.userId}/${aircraft.id}`);
+
+    await driver.pressButton('Post statement');
+    await driver.chooseFile({ name: 'ledger.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText) });
+    await driver.waitForText('Correct 2 rows');
+    await driver.pressButton('Sign and post');
+
+    expect(await driver.dialog.getByRole('cell').allInnerTexts()).toEqual([
+      '2',
+      expect.stringContaining('see invoice'),
+      '4',
+      expect.stringContaining('unknown'),
+    ]);
+    expect(await fetchUserRecords(owner, 'statements')).toEqual([]);
+  });
+
+  it('works by keyboard, asks before it discards input, and returns the focus', async () => {
+    const driver = await openAsStaff('/empty-legs');
+    const { page } = driver;
+
+    await page.getByRole('button', { name: 'Publish empty leg' }).press('Enter');
+    await driver.getField('From').and(page.locator(':focus')).pressSequentially('teb');
+    await page.keyboard.press('Enter');
+    expect(await driver.getField('From').inputValue()).toContain('Teterboro');
+    await page.keyboard.press('Escape');
+    await driver.waitForText('Discard what you entered?');
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Enter');
+
+    await driver.dialog.waitFor({ state: 'detached' });
+    expect(await page.locator(':focus').innerText()).toBe('Publish empty leg');
+  });
+});
+
+describe('a console page', () => {
+  it('renders a client’s markup as text', async () => {
+    const markup = '<img src="x" alt="injected"><b>Bold</b>';
+    const client = await createAccount();
+    const request = await createRequest(client, { notes: markup });
+    await createClientMessage(client, markup);
+
+    const { page } = await openAsStaff(`/requests/${client.userId}/${request.id}`);
+    expect(await page.getByRole('region', { name: 'Client' }).innerText()).toContain(markup);
+    await page.getByRole('link', { name: 'Message' }).click();
+
+    expect(await page.getByRole('log').getByText('Bold').innerText()).toBe(markup);
+  });
+
+  it('adds a new request to the open queue, with its waiting time', async () => {
+    const client = await createAccount({ name: `Client ${randomUUID()}` });
+    const driver = await openAsStaff('/requests');
+    await driver.waitForText(/^(Waiting|The queue is clear)$/);
+
+    await createRequest(client, { legs: [buildLegInput('KTEB', 'KBOS', 1)] });
+
+    expect(await (await driver.findRow(client.name)).innerText()).toMatch(/TEB → BOS.*Needs a quote.*Just in/s);
+  });
+
+  it('shows an error, not an empty list, with no connection, and recovers', async () => {
+    const driver = await openAsStaff(`/accounts/${(await createAccount()).userId}`);
+    await driver.waitForText('Nothing yet');
+
+    await driver.page.route('**/*', (route) => route.abort());
+    await driver.page.getByRole('tab', { name: 'Documents' }).click();
+
+    expect(await driver.page.getByRole('tabpanel').getByRole('alert').innerText()).toContain('can’t be reached');
+    await driver.page.route(
+      (url) => url.hostname === '127.0.0.1',
+      (route) => route.continue(),
+    );
+    await driver.waitForText('Upload a contract');
+  });
+
+  it('pages the accounts that match a search', async () => {
+    const surname = randomUUID().replaceAll('-', '');
+    const names = Array.from({ length: PAGE_SIZE + 1 }, (_, index) => `Guest${100 + index} ${surname}`);
+    for (const name of names) {
+      await createAccount({ name });
+    }
+    const driver = await openAsStaff('/accounts');
+
+    await driver.fillFields({ 'Search accounts': surname.toUpperCase() });
+    await driver
+      .getRow(surname)
+      .nth(PAGE_SIZE - 1)
+      .waitFor();
+    await driver.pressButton('Next');
+    await driver.waitForText(names.at(-1));
+
+    expect(await driver.getRow(surname).count()).toBe(1);
+  });
+});
