@@ -1,11 +1,12 @@
 module.exports = {
-  ignoreBinaries: ['firebase'],
   workspaces: {
     '.': {
+      // Only this package's font files are imported.
+      ignoreDependencies: ['@expo-google-fonts/inter'],
       entry: [
-        'index.js',
         'dev/{,preview/}{index,app.config,babel.config,metro.config}.js',
-        'dev/server/index.js',
+        'dev/server/{index,callableClient}.js',
+        'dev/console/{main.js,nodeClient.mjs}',
         'dev/screenshots/scenes/*.mjs',
         'scripts/**/generate*.mjs',
         'benchmarks/*/index.mjs',

@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { EMULATOR_PORTS, LOOPBACK_HOST, TEST_ACCOUNTS } from './environment.js';
 import { startOperationsStandIn } from './operationsStandIn.js';
+import { startConsoleServer } from '../console/consoleServer.mjs';
 import { startServerProcess } from './processes/childProcesses.js';
 import { forwardPort, getLanAddress } from './processes/lanAccess.js';
 import { assertPortsFree } from './processes/prerequisites.js';
@@ -10,7 +11,7 @@ import { runScript } from './processes/runScript.js';
 import { startBackend } from './processes/startBackend.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 
-const PORTS = { metro: 8081, preview: 8082 };
+const PORTS = { metro: 8081, preview: 8082, console: 8083 };
 
 function printMail({ to, subject, text }) {
   console.log(`\n── Mail to ${to}: ${subject}\n${text.trim()}\n`);
@@ -21,6 +22,7 @@ function printSummary(phoneHost) {
 Aurelane is running. Press Ctrl-C to stop.
 
   Browser preview      http://localhost:${PORTS.preview}
+  Staff console        http://${LOOPBACK_HOST}:${PORTS.console}
   Development client   http://${phoneHost}:${PORTS.metro}
   Emulators            ${Object.entries(EMULATOR_PORTS)
     .map(([name, port]) => `${name} ${phoneHost}:${port}`)
@@ -57,6 +59,7 @@ await runScript(async (addCleanup) => {
   console.log('Seeding data and starting the bundlers…');
   await Promise.all([
     seedDatabase(),
+    startConsoleServer(PORTS.console),
     startExpo(
       addCleanup,
       ['dev', '--dev-client', '--port', PORTS.metro, flags.lan ? '--lan' : '--localhost'],

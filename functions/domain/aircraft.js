@@ -45,6 +45,11 @@ export const dateBlockSchema = blockReferenceSchema
     error: `Block at most ${MAX_BLOCK_DAY_COUNT} days at a time.`,
   });
 
+/** "G-ABCD" and "GABCD" are one registration. */
+export function buildTailKey(tailNumber) {
+  return tailNumber.replaceAll('-', '');
+}
+
 /** Returns `{ monthHours, ownerHours, charterHours }`. A month with no flights is zero, so no job resets it. */
 export function getMonthHours(aircraft, month) {
   const hours = aircraft.hoursByMonth[month] ?? NO_HOURS;

@@ -6,6 +6,17 @@ import { formatNumber } from './text.js';
 const MAX_INSTANT = Date.UTC(2200, 0, 1);
 const MAX_AMOUNT_CENTS = 100_000_000_000;
 
+// Forms show a schema's messages, so a numeric bound that has none of its own gets this wording.
+z.config({
+  customError({ origin, code, minimum, maximum }) {
+    const messagesByCode = {
+      too_small: `Enter ${formatNumber(minimum)} or more.`,
+      too_big: `Enter ${formatNumber(maximum)} or less.`,
+    };
+    return origin === 'number' ? messagesByCode[code] : undefined;
+  },
+});
+
 /** A record ID is one Firestore path segment. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/);
 

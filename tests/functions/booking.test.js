@@ -128,6 +128,19 @@ describe('acceptQuote', () => {
   });
 });
 
+describe('withdrawQuote', () => {
+  it('returns a request with no other open quote to the staff queue', async () => {
+    const quote = await createQuote(client);
+
+    await callAsStaff('withdrawQuote', { userId: client.userId, quoteId: quote.id });
+
+    expect(await fetchUserRecord(client, 'flightRequests', quote.requestId)).toMatchObject({
+      status: 'submitted',
+      needsStaffAction: true,
+    });
+  });
+});
+
 describe('another user’s ID', () => {
   it.each(['acceptQuote', 'declineQuote', 'requestQuoteRenewal', 'cancelFlightRequest'])(
     'is not found by %s',

@@ -1,6 +1,6 @@
-import { startActivityAsync } from 'expo-intent-launcher';
 import '../support/nativeModules';
 
+import { startActivityAsync } from 'expo-intent-launcher';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { appStateService } from '../../src/services/appStateService';

@@ -1,4 +1,5 @@
 // Every Firestore query of the console. `buildPageQuery` and `useRecords` add the limit.
+import { buildTailKey } from '@aurelane/domain/aircraft';
 import { collection, collectionGroup, documentId, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 
 export const PAGE_SIZE = 25;
@@ -95,7 +96,8 @@ export const queryAllEmptyLegs = () => queryCollection('emptyLegs', orderBy('cre
 
 export const queryFleet = () => queryGroup('aircraft', orderBy('tailNumber'));
 
-export const queryAircraftByTail = (tailNumber) => queryGroup('aircraft', where('tailNumber', '==', tailNumber));
+export const queryAircraftByTail = (tailNumber) =>
+  queryGroup('aircraft', where('tailKey', '==', buildTailKey(tailNumber)));
 
 export const queryOwnedAircraft = (userId) => queryCollection(`users/${userId}/aircraft`, orderBy('tailNumber'));
 

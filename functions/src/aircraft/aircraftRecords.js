@@ -1,9 +1,6 @@
-import { createRefusal } from '../core/errors.js';
+import { buildTailKey } from '@aurelane/domain/aircraft';
 
-/** "G-ABCD" and "GABCD" are one registration. */
-export function buildTailKey(tailNumber) {
-  return tailNumber.replaceAll('-', '');
-}
+import { createRefusal } from '../core/errors.js';
 
 export function requireAircraft(transaction, ownerId, aircraftId) {
   return transaction.requireRecord(transaction.getReference(ownerId, 'aircraft', aircraftId));

@@ -1,7 +1,7 @@
-import { sumAircraftHours } from '@aurelane/domain/aircraft';
+import { buildTailKey, sumAircraftHours } from '@aurelane/domain/aircraft';
 import { getAirport } from '@aurelane/domain/airports';
 
-import { buildTailKey, fetchAircraftByTail } from './aircraftRecords.js';
+import { fetchAircraftByTail } from './aircraftRecords.js';
 import { createRefusal } from '../core/errors.js';
 import { getUserReference } from '../core/records.js';
 import { runTransaction } from '../core/transaction.js';

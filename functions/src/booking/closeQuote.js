@@ -4,7 +4,7 @@ import { fetchOfferedQuotes, requireQuoteAndRequest, updateQuote, updateRequest 
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
 
-function closeQuote(firestore, userId, quoteId, fields) {
+function closeQuote({ firestore, getCurrentTime }, userId, quoteId, fields) {
   return runTransaction(firestore, async (transaction) => {
     const { quote, request } = await requireQuoteAndRequest(transaction, userId, quoteId);
     if (quote.status === 'accepted') {
@@ -15,14 +15,23 @@ function closeQuote(firestore, userId, quoteId, fields) {
     }
     const otherQuotes = (await fetchOfferedQuotes(transaction, request)).filter(({ id }) => id !== quoteId);
     updateQuote(transaction, quote, fields);
-    updateRequest(transaction, request, { quotesExpireAt: getLatestQuoteExpiry(otherQuotes) });
+    const quotesExpireAt = getLatestQuoteExpiry(otherQuotes);
+    // Staff who withdraw the last open quote owe the client another answer.
+    const isBackWithStaff = fields.closeReason === 'withdrawn' && (quotesExpireAt ?? 0) <= getCurrentTime();
+    updateRequest(transaction, request, {
+      quotesExpireAt,
+      ...(isBackWithStaff && {
+        status: 'submitted',
+        staffActionRequestedAt: request.staffActionRequestedAt ?? getCurrentTime(),
+      }),
+    });
   });
 }
 
-export function declineQuote({ firestore }, caller, { quoteId }) {
-  return closeQuote(firestore, caller.userId, quoteId, { status: 'declined', closeReason: 'declined' });
+export function declineQuote(dependencies, caller, { quoteId }) {
+  return closeQuote(dependencies, caller.userId, quoteId, { status: 'declined', closeReason: 'declined' });
 }
 
-export function withdrawQuote({ firestore }, _caller, { userId, quoteId }) {
-  return closeQuote(firestore, userId, quoteId, { status: 'expired', closeReason: 'withdrawn' });
+export function withdrawQuote(dependencies, _caller, { userId, quoteId }) {
+  return closeQuote(dependencies, userId, quoteId, { status: 'expired', closeReason: 'withdrawn' });
 }
