@@ -48,7 +48,8 @@ module.exports = defineConfig([
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's preprocessing step parses all of node_modules, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/order': [

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Without this, Expo replaces `fetch` with a stub, and the app cannot reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -36,6 +38,8 @@ const serverProject = {
 
 module.exports = {
   projects: [serverProject, createPhoneProject('ios'), createPhoneProject('android')],
+  // Tests mostly wait for the emulators, so two cores still run two workers.
+  maxWorkers: availableParallelism() > 3 ? 3 : 2,
   forceExit: true,
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',

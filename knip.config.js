@@ -5,7 +5,7 @@ module.exports = {
       ignoreDependencies: ['@expo-google-fonts/inter'],
       entry: [
         'dev/{,preview/}{index,app.config,babel.config,metro.config}.js',
-        'dev/server/{index,callableClient}.js',
+        'dev/server/{index.cjs,callableClient.js}',
         'dev/console/{main.js,nodeClient.mjs}',
         'dev/screenshots/scenes/*.mjs',
         'scripts/**/generate*.mjs',

@@ -21,6 +21,8 @@ export async function openPhone(browser, { url, device, outputDirectory, initScr
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();
+  // React reports an error that the error boundary caught only to the console.
+  page.on('console', (message) => /^\w*Error: /.test(message.text()) && console.error(`Page error: ${message.text()}`));
   page.on('pageerror', (error) => console.error(`Page error: ${error.stack}`));
   await (await context.newCDPSession(page)).send('Emulation.setSafeAreaInsetsOverride', { insets });
   if (initScript) {

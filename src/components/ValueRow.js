@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import { layout } from '../styles/tokens';
@@ -7,7 +7,7 @@ import { layout } from '../styles/tokens';
 export default function ValueRow({ label, value, tone, variant = 'label' }) {
   return (
     <View accessible style={layout.wrappingSpreadRow}>
-      <AppText tone="subdued" style={layout.shrink}>
+      <AppText tone="subdued" style={styles.label}>
         {label}
       </AppText>
       <AppText variant={variant} tone={tone} isTabular style={layout.shrink}>
@@ -16,3 +16,7 @@ export default function ValueRow({ label, value, tone, variant = 'label' }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 64 },
+});

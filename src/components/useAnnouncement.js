@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message) {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+      AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);
 }

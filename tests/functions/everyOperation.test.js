@@ -45,7 +45,7 @@ describe('every operation', () => {
 });
 
 describe('entry points', () => {
-  it.each(['./functions/index.js', './dev/server/index.js'])('%s exports every function', (entryPath) => {
+  it.each(['./functions/index.js', './dev/server/index.cjs'])('%s exports every function', (entryPath) => {
     expect(Object.keys(requireNative(entryPath)).sort()).toEqual(Object.keys(createFunctions()).sort());
   });
 });

@@ -21,9 +21,9 @@ configure({ asyncUtilTimeout: 30_000 });
 const LIBRARY_WARNING_PATTERN =
   /scrollable node handle id|InteractionManager has been deprecated|'Write' stream .* transport errored/;
 const printWarning = console.warn;
-console.warn = (message, ...otherArguments) => {
-  if (!LIBRARY_WARNING_PATTERN.test(message)) {
-    printWarning(message, ...otherArguments);
+console.warn = (...warningArguments) => {
+  if (!LIBRARY_WARNING_PATTERN.test(warningArguments.join(' '))) {
+    printWarning(...warningArguments);
   }
 };
 

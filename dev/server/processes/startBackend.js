@@ -6,19 +6,31 @@ import { assertCommandsInstalled, assertPortsFree } from './prerequisites.js';
 // Password-reset links from the Auth emulator, and errors from the functions.
 const NOTABLE_LINE_PATTERN = /To reset the password|"severity":"ERROR"|Failed to load function/;
 
+// With a debugger port, every function runs in one process. Otherwise each of about 50 has its own cold start.
+const DEBUGGER_PORT = 9339;
+const SINGLE_PROCESS_FLAG = `--inspect-functions=${DEBUGGER_PORT}`;
+
 /** Starts the SMTP server and the Auth, Firestore and Functions emulators, on loopback. */
 export async function startBackend(addCleanup, { onMail } = {}) {
   assertCommandsInstalled();
-  await assertPortsFree({ ...EMULATOR_PORTS, smtp: SMTP_PORT });
+  await assertPortsFree({ ...EMULATOR_PORTS, smtp: SMTP_PORT, debugger: DEBUGGER_PORT });
   await startMailServer(onMail);
 
   const emulators = startServerProcess(
     'firebase',
-    ['emulators:start', '--config', 'firebase.dev.json', '--project', PROJECT_ID, '--only', 'auth,firestore,functions'],
+    [
+      'emulators:start',
+      '--config',
+      'firebase.dev.json',
+      '--project',
+      PROJECT_ID,
+      '--only',
+      'auth,firestore,functions',
+      SINGLE_PROCESS_FLAG,
+    ],
     {
       variables: {
         npm_config_offline: 'true',
-        FUNCTIONS_EMULATOR_PARALLEL: '4',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         METADATA_SERVER_DETECTION: 'none',
       },

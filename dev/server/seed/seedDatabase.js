@@ -115,10 +115,12 @@ export async function seedDatabase() {
   await seedMemberOffers();
   await seedAccount(accounts.empty);
 
-  await seedAllRolesAccount(accounts.allRoles, { tailNumber: 'N482AL', statementCount: 12 });
+  await Promise.all([
+    seedAllRolesAccount(accounts.allRoles, { tailNumber: 'N482AL', statementCount: 12 }),
+    seedOwner(accounts.owner, { tailNumber: 'N917AL', type: 'Challenger 3500', openingHours: 640 }, 3),
+    seedMember(accounts.member),
+  ]);
   await seedCharterClient(accounts.client);
-  await seedOwner(accounts.owner, { tailNumber: 'N917AL', type: 'Challenger 3500', openingHours: 640 }, 3);
-  await seedMember(accounts.member);
   await seedTrip(accounts.member, {
     stage: 'quoted',
     legs: [buildLegInput('KTEB', 'KASE', 10)],

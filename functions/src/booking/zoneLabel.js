@@ -18,5 +18,5 @@ function formatZoneName(instant, timeZone, locale) {
 /** Returns the abbreviation of `timeZone` at `instant` ("EST", "CEST"), or an offset ("GMT+9") if it has none. */
 export function getZoneLabel(instant, timeZone) {
   const hasAbbreviation = (locale) => !OFFSET_LABEL_PATTERN.test(formatZoneName(instant, timeZone, locale));
-  return formatZoneName(instant, timeZone, LABEL_LOCALES.find(hasAbbreviation) ?? LABEL_LOCALES[0]);
+  return formatZoneName(instant, timeZone, LABEL_LOCALES.find(hasAbbreviation) ?? LABEL_LOCALES[0]).replace('-', '−');
 }

@@ -14,8 +14,18 @@ export default function TemperatureField({ control }) {
   const { value: temperature, onChange } = useController({ control, name: 'cabinTemperature' }).field;
   return (
     <Card>
-      <AppText variant="label">Cabin temperature</AppText>
-      <View style={layout.wrappingSpreadRow}>
+      <View style={layout.spreadRow}>
+        <AppText variant="label" style={layout.shrink}>
+          Cabin temperature
+        </AppText>
+        <ChoiceGroup
+          label="Temperature unit"
+          labelsByValue={UNIT_LABELS}
+          onChange={(unit) => onChange(convertTemperature(temperature, unit))}
+          value={temperature.unit}
+        />
+      </View>
+      <View style={layout.centered}>
         <Stepper
           {...CABIN_TEMPERATURE_RANGES[temperature.unit]}
           value={temperature.value}
@@ -23,12 +33,6 @@ export default function TemperatureField({ control }) {
           decreaseLabel="Cooler"
           increaseLabel="Warmer"
           onChange={(value) => onChange({ ...temperature, value })}
-        />
-        <ChoiceGroup
-          label="Temperature unit"
-          labelsByValue={UNIT_LABELS}
-          value={temperature.unit}
-          onChange={(unit) => onChange(convertTemperature(temperature, unit))}
         />
       </View>
     </Card>
