@@ -17,5 +17,11 @@ export const navigationTheme = {
 
 export function useStackOptions() {
   const isMotionReduced = useReducedMotion();
-  return { headerShown: false, cardStyle: layout.fill, ...(isMotionReduced && { animation: 'fade' }) };
+  // A list whose screen has lost its layout measures each row as empty, and then mounts and pages through all of them.
+  return {
+    headerShown: false,
+    detachPreviousScreen: false,
+    cardStyle: layout.fill,
+    ...(isMotionReduced && { animation: 'fade' }),
+  };
 }

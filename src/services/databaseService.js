@@ -28,12 +28,16 @@ function buildTarget(firestore, { path, id, filters = [], order = [], pageSize }
   );
 }
 
-function decodeRecords(snapshot) {
-  return (snapshot.docs ?? [snapshot]).map(decodeSnapshot).filter(Boolean);
-}
-
 /** A query is `{ path, id }` for one record, or `{ path, filters, order, pageSize }` for a list. */
 export function createDatabaseService({ firestore }) {
+  const pendingCreatePaths = new Set();
+
+  // The SDK lists a new record before the server has it. Until then it is the mutation queue that shows it.
+  function decodeRecords(snapshot) {
+    const isConfirmed = ({ metadata, ref }) => !(metadata.hasPendingWrites && pendingCreatePaths.has(ref.path));
+    return (snapshot.docs ?? [snapshot]).filter(isConfirmed).map(decodeSnapshot).filter(Boolean);
+  }
+
   // The rules deny a repeated write, so a denial is a refusal only if the record does not already show the change.
   async function writeOnce(path, write, isAlreadyApplied) {
     const reference = doc(firestore, path);
@@ -56,12 +60,11 @@ export function createDatabaseService({ firestore }) {
     },
 
     /** The server sets the field `timeFieldName` to its own time. */
-    createRecord: (path, fields, timeFieldName) =>
-      writeOnce(
-        path,
-        (reference) => setDoc(reference, { ...fields, [timeFieldName]: serverTimestamp() }),
-        (record) => record !== null,
-      ),
+    createRecord(path, fields, timeFieldName) {
+      pendingCreatePaths.add(path);
+      const write = (reference) => setDoc(reference, { ...fields, [timeFieldName]: serverTimestamp() });
+      return writeOnce(path, write, (record) => record !== null).finally(() => pendingCreatePaths.delete(path));
+    },
 
     updateRecord: (path, fields) =>
       writeOnce(
@@ -83,7 +86,7 @@ export function createDatabaseService({ firestore }) {
         // An offline listener raises no error, and delivers an empty snapshot from the SDK's memory cache.
         if (snapshot.metadata.fromCache) {
           onDisconnect();
-        } else if (!snapshot.metadata.hasPendingWrites) {
+        } else {
           onRecords(decodeRecords(snapshot));
         }
       };

@@ -6,7 +6,11 @@ import { startBackend } from '../../dev/server/processes/startBackend.js';
 
 await runScript(async (addCleanup) => {
   await startBackend(addCleanup);
-  // Tests assert text that is formatted for the en-US locale.
-  await runCommand('jest', process.argv.slice(2), { LC_ALL: 'en_US.UTF-8' });
+  await runCommand('jest', process.argv.slice(2), {
+    // Tests assert text that is formatted for the en-US locale.
+    LC_ALL: 'en_US.UTF-8',
+    // Rendering the whole app allocates heavily, and a larger young generation is collected less often.
+    NODE_OPTIONS: '--max-semi-space-size=64 --max-old-space-size=4096',
+  });
   await assertIndexesDeclared();
 });

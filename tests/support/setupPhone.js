@@ -15,6 +15,9 @@ jest.mock('expo-crypto', () => {
 // React Native's own XMLHttpRequest needs its native networking module.
 globalThis.XMLHttpRequest = XMLHttpRequest;
 
+// React's development build captures a stack for each element, and Jest raises the depth of a stack to 100.
+Error.stackTraceLimit = 12;
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // Warnings about missing native views, a library's deprecated API, and a Firestore client that a test closed.

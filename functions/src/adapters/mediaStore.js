@@ -70,6 +70,11 @@ export function createMediaStore(firestore, settings) {
       return Buffer.concat(await Promise.all(listChunkReferences(await requireManifest(key)).map(readChunk)));
     },
 
-    remove: (key) => firestore.recursiveDelete(getManifestReference(key)),
+    async remove(key) {
+      const manifestReference = getManifestReference(key);
+      const batch = firestore.batch().delete(manifestReference);
+      (await manifestReference.collection('chunks').listDocuments()).forEach((reference) => batch.delete(reference));
+      await batch.commit();
+    },
   };
 }
