@@ -128,6 +128,16 @@ describe('PdfViewer markup storage', () => {
     expect(await screen.findByRole('button', { name: 'Pen', disabled: false })).toBeOnTheScreen();
   });
 
+  it('reports a failed save to its screen', async () => {
+    const saveMarkup = jest.fn().mockRejectedValue(new Error('Disk full'));
+    const { onSaveFailureChange } = await openPdfViewer({ saveMarkup });
+    await pressButton('Pen');
+
+    await performGesture('markup-drag', DRAG_EVENTS);
+
+    await waitFor(() => expect(onSaveFailureChange).toHaveBeenLastCalledWith(true));
+  });
+
   it('shows a failed save until a retry succeeds', async () => {
     const saveMarkup = jest.fn().mockRejectedValueOnce(new Error('Disk full'));
     await openPdfViewer({ saveMarkup });

@@ -23,6 +23,7 @@ export async function renderPdfViewer({ pageCount = 3, PdfRenderer = FakePdfRend
     loadMarkup: jest.fn().mockResolvedValue(null),
     saveMarkup: jest.fn().mockResolvedValue(),
     onPageChange: jest.fn(),
+    onSaveFailureChange: jest.fn(),
     onShare: jest.fn(),
     ...overrides,
   };

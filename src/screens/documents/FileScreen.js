@@ -12,6 +12,7 @@ import { logFailure } from '../../utils/logFailure';
 import OperationSheet from '../common/OperationSheet';
 import Screen from '../common/Screen';
 import ShareSheet from '../common/ShareSheet';
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import PdfViewer from '../pdfViewer/PdfViewer';
 
 export default function FileScreen({ file }) {
@@ -21,11 +22,14 @@ export default function FileScreen({ file }) {
   const { bytes, ...loadState } = useFileBytes(fileKey);
   const [position, setPosition] = useState(null);
   const [openSheetName, setOpenSheetName] = useState(null);
+  const [hasUnsavedMarkup, setHasUnsavedMarkup] = useState(false);
+  const { allowLeaving, discardSheet } = useDiscardGuard(hasUnsavedMarkup);
   const closeSheet = () => setOpenSheetName(null);
   const isPdf = contentType === PDF_CONTENT_TYPE;
 
   function leaveDeletedScan() {
     fileStore.deleteDownload(fileKey).catch(logFailure('Download deletion'));
+    allowLeaving();
     navigation.goBack();
   }
 
@@ -55,6 +59,7 @@ export default function FileScreen({ file }) {
           loadMarkup={() => fileStore.loadMarkup(fileKey)}
           saveMarkup={(markup) => fileStore.saveMarkup(fileKey, markup)}
           onPageChange={setPosition}
+          onSaveFailureChange={setHasUnsavedMarkup}
           onShare={() => setOpenSheetName('share')}
         />
       )}
@@ -88,6 +93,7 @@ export default function FileScreen({ file }) {
           onClose={closeSheet}
         />
       )}
+      {discardSheet}
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { layout } from '../../styles/tokens';
  * Shows the PDF in `bytes` with thumbnails and private markup. `loadMarkup()` resolves to the JSON text that
  * `saveMarkup(json)` last received, or to null. Give each document its own `key`: it is loaded only on mount.
  */
-export default function PdfViewer({ bytes, loadMarkup, saveMarkup, onPageChange, onShare }) {
+export default function PdfViewer({ bytes, loadMarkup, saveMarkup, onPageChange, onSaveFailureChange, onShare }) {
   const { PdfRenderer } = useServices();
   const { client, pageCount, failureReason, rendererKey, rendererProps, retryOpen } = usePdfDocument(bytes);
   const markup = useMarkup({ loadMarkup, saveMarkup });
@@ -24,6 +24,11 @@ export default function PdfViewer({ bytes, loadMarkup, saveMarkup, onPageChange,
       reportPage({ pageNumber, pageCount });
     }
   }, [pageNumber, pageCount]);
+
+  const reportSaveFailure = useEffectEvent((hasSaveFailed) => onSaveFailureChange(hasSaveFailed));
+  useEffect(() => {
+    reportSaveFailure(markup.hasSaveFailed);
+  }, [markup.hasSaveFailed]);
 
   if (failureReason) {
     return <OpenFailure reason={failureReason} onRetry={retryOpen} onShare={onShare} />;
