@@ -5,7 +5,7 @@ import { createBackendServices } from '../src/services/createBackendServices';
 
 /** The real backend services, with a `network` whose `setConnected` cuts all of them off, as airplane mode would. */
 export function createSwitchableBackend(firebaseClient) {
-  const { functions, media, ...otherServices } = createBackendServices(firebaseClient);
+  const { database, functions, media, ...otherServices } = createBackendServices(firebaseClient);
   const changes = createEmitter();
   let isConnected = true;
 
@@ -16,6 +16,11 @@ export function createSwitchableBackend(firebaseClient) {
 
   return {
     ...otherServices,
+    database: {
+      ...database,
+      updateRecord: requireConnection(database.updateRecord),
+      setReadAt: requireConnection(database.setReadAt),
+    },
     functions: { callFunction: requireConnection(functions.callFunction) },
     media: { ...media, get: requireConnection(media.get), put: requireConnection(media.put) },
     network: {

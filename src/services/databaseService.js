@@ -8,9 +8,9 @@ import {
   onSnapshot,
   orderBy,
   query,
+  runTransaction,
   serverTimestamp,
   setDoc,
-  updateDoc,
   where,
 } from 'firebase/firestore';
 
@@ -36,6 +36,12 @@ export function createDatabaseService({ firestore }) {
   function decodeRecords(snapshot) {
     const isConfirmed = ({ metadata, ref }) => !(metadata.hasPendingWrites && pendingCreatePaths.has(ref.path));
     return (snapshot.docs ?? [snapshot]).filter(isConfirmed).map(decodeSnapshot).filter(Boolean);
+  }
+
+  // After updateDoc on a record that the SDK has not loaded, its listeners report the record as missing. A transaction
+  // bypasses the SDK's cache. The mutation queue does the retrying.
+  function commitUpdate(reference, fields) {
+    return runTransaction(firestore, async (transaction) => transaction.update(reference, fields), { maxAttempts: 1 });
   }
 
   // The rules deny a repeated write, so a denial is a refusal only if the record does not already show the change.
@@ -69,14 +75,14 @@ export function createDatabaseService({ firestore }) {
     updateRecord: (path, fields) =>
       writeOnce(
         path,
-        (reference) => updateDoc(reference, fields),
+        (reference) => commitUpdate(reference, fields),
         () => false,
       ),
 
     setReadAt: (path) =>
       writeOnce(
         path,
-        (reference) => updateDoc(reference, { readAt: serverTimestamp() }),
+        (reference) => commitUpdate(reference, { readAt: serverTimestamp() }),
         (record) => record?.readAt !== null,
       ),
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import testAccounts from '../../dev/testAccounts.json';
 import { createAccount } from '../support/accountBuilders';
 import {
   launchApp,
@@ -136,6 +137,16 @@ describe('with the lock on', () => {
 });
 
 describe('lock setup', () => {
+  it('reaches Home when the setting is written while the profile is still loading', async () => {
+    const { services } = await launchApp({
+      prepareServices: ({ auth }) => auth.signInWithPassword(client.email, testAccounts.password),
+    });
+
+    await services.database.updateRecord(`users/${client.userId}`, { biometricLock: true });
+
+    await expectText('Schedule a flight');
+  });
+
   it('is offered the first time only', async () => {
     const { phone } = await launchApp({ phone: createPhone({ enrolledLevel: 'biometric' }) });
     await signInWithPassword(client.email);

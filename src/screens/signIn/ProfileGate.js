@@ -28,7 +28,7 @@ export default function ProfileGate({ children }) {
           message="Staff sign in to the operations console on a computer."
         />
       ) : (
-        <QueryFallback result={result} />
+        <QueryFallback result={result.status === 'ready' ? { ...result, status: 'error' } : result} />
       )}
       {result.status !== 'loading' && <Button label="Sign out" variant="neutral" onPress={signOut} />}
     </SafeAreaView>
