@@ -72,3 +72,5 @@ Object.assign(NativeModules, {
   RNCWebViewModule: {},
 });
 Object.assign(NativeModules.RNCNetInfo, { configure: jest.fn(), getCurrentState: mockAsync({ isConnected: true }) });
+
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));
