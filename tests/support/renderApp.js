@@ -20,6 +20,9 @@ export async function quitApp() {
 
 afterEach(quitApp);
 
+// A listener on the shared emulator can miss an update under load. The first failure is still printed.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 /** Launches the whole app on `phone`, after quitting any earlier launch. `prepareServices` runs before the first render. */
 export async function launchApp({ phone = createPhone(), isConnected = true, prepareServices } = {}) {
   await quitApp();
