@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { createAccount, getStaff } from '../support/accountBuilders';
 import { callAs } from '../support/bookingBuilders';
 import { requireNative } from '../support/requireNative';
-import { dependencies, fetchDocument, fetchUserRecords } from '../support/server';
+import { fetchDocument, fetchUserRecords, USER_COLLECTION_NAMES } from '../support/server';
 
 const { exerciseOperations } = requireNative('./dev/server/seed/exerciseOperations.js');
 const { OPERATIONS } = requireNative('./functions/src/operations.js');
@@ -14,9 +14,8 @@ const outcomes = [];
 
 async function fetchAccountData(account) {
   const path = `users/${account.userId}`;
-  const collections = await dependencies.firestore.doc(path).listCollections();
   const records = (
-    await Promise.all([fetchDocument(path), ...collections.map(({ id }) => fetchUserRecords(account, id))])
+    await Promise.all([fetchDocument(path), ...USER_COLLECTION_NAMES.map((name) => fetchUserRecords(account, name))])
   ).flat();
   // Other test files publish empty legs at any time.
   return records.filter((record) => record.type !== 'emptyLeg');

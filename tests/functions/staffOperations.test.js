@@ -29,6 +29,7 @@ import {
   fetchUserRecords,
   invokeAt,
   invokeOperation,
+  USER_COLLECTION_NAMES,
 } from '../support/server';
 
 let client;
@@ -165,12 +166,10 @@ describe('deleteAccount', () => {
     });
 
     it('leaves no name or email in the account’s records', async () => {
-      const collections = await dependencies.firestore.doc(`users/${client.userId}`).listCollections();
-
       const records = await Promise.all([
         fetchDocument(`users/${client.userId}`),
         fetchDocument(`threads/${client.userId}`),
-        ...collections.map(({ id }) => fetchUserRecords(client, id)),
+        ...USER_COLLECTION_NAMES.map((name) => fetchUserRecords(client, name)),
       ]);
 
       expect(JSON.stringify(records)).not.toMatch(new RegExp(`${client.name}|${client.email}|Whitmore`));

@@ -11,6 +11,5 @@ await runScript(async (addCleanup) => {
     LC_ALL: 'en_US.UTF-8',
     // Rendering the whole app allocates heavily, and a larger young generation is collected less often.
     NODE_OPTIONS: '--max-semi-space-size=64 --max-old-space-size=4096',
-  });
-  await assertIndexesDeclared();
+  }).finally(assertIndexesDeclared);
 });

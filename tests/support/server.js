@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { requireNative } from './requireNative';
@@ -9,6 +10,11 @@ const { encodeFields } = requireNative('@aurelane/domain/storedRecord');
 export const { invokeOperation } = requireNative('./dev/server/invokeOperation.js');
 export const { invokeAt } = requireNative('./dev/server/seed/invokeAt.js');
 export const dependencies = getDevDependencies();
+
+// The emulator can abort listCollections while any transaction is open, so the names come from the rules.
+export const USER_COLLECTION_NAMES = readFileSync('firestore.rules', 'utf8')
+  .match(/collectionName in \[(.*?)\]/s)[1]
+  .match(/\w+/g);
 
 export function fetchDocument(path) {
   return fetchRecord(dependencies.firestore.doc(path));

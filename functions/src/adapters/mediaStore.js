@@ -73,7 +73,7 @@ export function createMediaStore(firestore, settings) {
     async remove(key) {
       const manifestReference = getManifestReference(key);
       const batch = firestore.batch().delete(manifestReference);
-      (await manifestReference.collection('chunks').listDocuments()).forEach((reference) => batch.delete(reference));
+      (await manifestReference.collection('chunks').select().get()).forEach(({ ref }) => batch.delete(ref));
       await batch.commit();
     },
   };
