@@ -163,6 +163,7 @@ describe('usage', () => {
   });
 
   it('exports every entry as CSV', async () => {
+    await expectText(/TEB → ASE/);
     await pressButton('Export');
     await pressButton('Share');
 

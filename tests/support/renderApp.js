@@ -1,6 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 
+import './emulatorRetry';
 import { createPhone, createPhoneServices } from './testPhone';
 import { expectText, pressButton, signInWithPassword } from './userActions';
 import App from '../../App';
@@ -19,9 +20,6 @@ export async function quitApp() {
 }
 
 afterEach(quitApp);
-
-// A listener on the shared emulator can miss an update under load. The first failure is still printed.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 /** Launches the whole app on `phone`, after quitting any earlier launch. `prepareServices` runs before the first render. */
 export async function launchApp({ phone = createPhone(), isConnected = true, prepareServices } = {}) {

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import './emulatorRetry';
 import { requireNative } from './requireNative';
 
 const { getDevDependencies } = requireNative('./dev/server/devDependencies.js');
