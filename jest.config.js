@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 4;
+
 // Without this, Expo replaces `fetch` with a stub, and the app cannot reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -36,8 +40,8 @@ const serverProject = {
 
 module.exports = {
   projects: [serverProject, createPhoneProject('ios'), createPhoneProject('android')],
-  // Tests often wait for the emulators, so this keeps two cores busy too.
-  maxWorkers: 3,
+  // Each worker has its own emulators. Tests often wait for them, so there is one more worker than cores.
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   forceExit: true,
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2500MB',

@@ -11,7 +11,7 @@ module.exports = {
         'scripts/**/generate*.mjs',
         'benchmarks/*/index.mjs',
         'tests/**/*.test.js',
-        'tests/support/{phoneResolver,setupPhone}.js',
+        'tests/support/{phoneResolver.js,serveBackend.mjs,setupPhone.js}',
       ],
     },
     functions: { entry: ['scripts/*.js'] },

@@ -7,7 +7,10 @@ import { scheduleBackgroundRefresh } from '../src/services/backgroundTask';
 import { createServices } from '../src/services/createServices';
 import { runBackgroundRefresh } from '../src/stores/backgroundRefresh';
 
-const phoneServices = createServices(getEmulatorConfig(process.env.EXPO_PUBLIC_EMULATOR_HOST), createEmulatorClient);
+const phoneServices = createServices(
+  getEmulatorConfig({ host: process.env.EXPO_PUBLIC_EMULATOR_HOST }),
+  createEmulatorClient,
+);
 
 // A device token needs Apple's or Google's credentials, so only registration is replaced. Badges stay real.
 const { register, unregister } = createFakePush();

@@ -5,9 +5,15 @@ import path from 'node:path';
 import { build, createServer, mergeConfig, preview } from 'vite';
 
 import productionConfig from '../../console/vite.config.js';
-import { LOOPBACK_HOST } from '../server/environment.js';
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '../server/environment.js';
 
-const DEV_CONFIG = { ...productionConfig, configFile: false, root: import.meta.dirname, logLevel: 'warn' };
+const DEV_CONFIG = {
+  ...productionConfig,
+  configFile: false,
+  root: import.meta.dirname,
+  logLevel: 'warn',
+  define: { 'import.meta.env.EMULATOR_PORTS': EMULATOR_PORTS },
+};
 
 /** Serves the dev entry with hot reload. Resolves with `{ url, stopServer }`. */
 export async function startConsoleServer(port) {

@@ -1,4 +1,4 @@
-import { EMULATOR_VARIABLES, PROJECT_ID, readJson } from './environment.js';
+import { FIRESTORE_CONTROL_URL, PROJECT_ID, readJson } from './environment.js';
 
 function describeIndex(collectionGroup, queryScope, fields) {
   const fieldDescriptions = fields
@@ -21,9 +21,8 @@ function listDeclaredIndexes() {
 
 /** The emulator answers a query without its index, but production refuses it. The emulator's usage report names them. */
 export async function assertIndexesDeclared() {
-  const projectPath = `projects/${PROJECT_ID}`;
   const response = await fetch(
-    `http://${EMULATOR_VARIABLES.FIRESTORE_EMULATOR_HOST}/emulator/v1/${projectPath}:indexUsage?database=${projectPath}/databases/(default)`,
+    `${FIRESTORE_CONTROL_URL}:indexUsage?database=projects/${PROJECT_ID}/databases/(default)`,
   );
   if (!response.ok) {
     throw new Error(`The emulator's indexUsage report returned HTTP status ${response.status}`);

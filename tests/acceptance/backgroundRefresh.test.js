@@ -7,7 +7,6 @@ import { scheduleBackgroundRefresh } from '../../src/services/backgroundTask';
 import { runBackgroundRefresh } from '../../src/stores/backgroundRefresh';
 import { callAs, createQuote } from '../support/bookingBuilders';
 import { createCard, createMember, sendStaffMessage } from '../support/featureBuilders';
-import { writeDocument } from '../support/server';
 import { createPhone, createPhoneServices, getLastAction } from '../support/testPhone';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -21,8 +20,6 @@ let phone;
 
 beforeEach(async () => {
   member = await createMember();
-  // Other test files publish empty legs, which would notify this member.
-  await writeDocument(`users/${member.userId}`, { notifPrefs: { offer: false } });
   phone = createPhone();
   const { client, services } = createPhoneServices(phone);
   await services.auth.signInWithPassword(member.email, testAccounts.password);
@@ -38,8 +35,7 @@ async function runTask({ isConnected = true } = {}) {
   return executeTask().finally(() => deleteApp(client.app));
 }
 
-const listPresentedTitles = () =>
-  phone.push.presentedNotifications.map(({ title }) => title).filter((title) => title !== 'New empty leg');
+const listPresentedTitles = () => phone.push.presentedNotifications.map(({ title }) => title);
 
 describe('the background task', () => {
   it('is registered with an interval in minutes', async () => {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { HOUR_MS } from '@aurelane/domain/duration';
 import { screen } from '@testing-library/react-native';
 
@@ -17,20 +15,19 @@ import {
   shiftClock,
 } from '../support/userActions';
 
-// Every test file's empty legs share one list. These depart before the others, and have unique aircraft types.
-const floridaType = randomUUID();
-const genevaType = randomUUID();
+const FLORIDA_TYPE = 'Phenom 300';
+const GENEVA_TYPE = 'Challenger 350';
 let emptyLegs;
 
 beforeAll(async () => {
   emptyLegs = [
     await createEmptyLeg({
-      aircraftType: floridaType,
+      aircraftType: FLORIDA_TYPE,
       leg: buildLegInput('KPBI', 'KTEB', 3),
       seats: 2,
       expiresAt: Date.now() + HOUR_MS / 2,
     }),
-    await createEmptyLeg({ aircraftType: genevaType, leg: buildLegInput('LSGG', 'EGLF', 12) }),
+    await createEmptyLeg({ aircraftType: GENEVA_TYPE, leg: buildLegInput('LSGG', 'EGLF', 12) }),
   ];
 });
 
@@ -44,12 +41,12 @@ describe('a member’s empty legs', () => {
     await launchSignedIn(member);
     await openTab('Trips');
     await pressControl('tab', 'Empty legs');
-    await expectText(new RegExp(genevaType));
+    await expectText(new RegExp(GENEVA_TYPE));
   });
 
   it.each([
-    ['Next 7 days', floridaType, genevaType],
-    ['Europe', genevaType, floridaType],
+    ['Next 7 days', FLORIDA_TYPE, GENEVA_TYPE],
+    ['Europe', GENEVA_TYPE, FLORIDA_TYPE],
   ])('are filtered by %s', async (filterLabel, expectedType, hiddenType) => {
     await pressControl('checkbox', filterLabel);
 
@@ -60,11 +57,11 @@ describe('a member’s empty legs', () => {
   it('lose an expired leg while the list is open', async () => {
     shiftClock(HOUR_MS / 2);
 
-    await expectNoText(new RegExp(floridaType));
+    await expectNoText(new RegExp(FLORIDA_TYPE));
   });
 
   it('create a linked request within the seat count', async () => {
-    await pressButton(new RegExp(floridaType));
+    await pressButton(new RegExp(FLORIDA_TYPE));
     await pressButton('More passengers');
     expect(screen.getByRole('button', { name: 'More passengers' })).toBeDisabled();
 

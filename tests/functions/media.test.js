@@ -5,6 +5,7 @@ import { buildIssuedKey, buildUploadKey } from '@aurelane/domain/media';
 import { getEmulatorConfig } from '../../dev/emulatorClient';
 import { createAccount, getStaff } from '../support/accountBuilders';
 import { callAsStaff, createFlight } from '../support/bookingBuilders';
+import { EMULATOR_ADDRESS } from '../support/emulators';
 import { createSamplePdf } from '../support/featureBuilders';
 import { requireNative } from '../support/requireNative';
 import { dependencies, fetchMatchingRecords, fetchUserRecord } from '../support/server';
@@ -26,7 +27,7 @@ async function transferFile(account, fileKey, body) {
     'Content-Type': 'application/octet-stream',
     ...(account && { Authorization: `Bearer ${await fetchIdToken(account)}` }),
   };
-  return fetch(`${getEmulatorConfig().functionsUrl}/transferMedia?key=${encodeURIComponent(fileKey)}`, {
+  return fetch(`${getEmulatorConfig(EMULATOR_ADDRESS).functionsUrl}/transferMedia?key=${encodeURIComponent(fileKey)}`, {
     method: body ? 'PUT' : 'GET',
     headers,
     body,

@@ -69,19 +69,15 @@ describe.each([
   it('is created', async () => {
     await causeEvent();
 
-    expect(await countNotifications(type)).toBeGreaterThan(0);
+    expect(await countNotifications(type)).toBe(1);
   });
 
   it(`is not created with the ${category} toggle off`, async () => {
     await writeDocument(`users/${account.userId}`, { notifPrefs: { [category]: false } });
 
-    const record = await causeEvent();
+    await causeEvent();
 
-    // Another test file may have published an empty leg before the toggle changed.
-    const notifications = (await fetchUserRecords(account, 'notifications')).filter(
-      ({ recordId }) => type !== 'emptyLeg' || recordId === record.id,
-    );
-    expect(notifications.map((notification) => notification.type)).not.toContain(type);
+    expect(await countNotifications(type)).toBe(0);
   });
 });
 

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { createAccount, getStaff } from '../support/accountBuilders';
 import { callAs } from '../support/bookingBuilders';
 import { requireNative } from '../support/requireNative';
-import { fetchDocument, fetchUserRecords, USER_COLLECTION_NAMES } from '../support/server';
+import { fetchAccountData } from '../support/server';
 
 const { exerciseOperations } = requireNative('./dev/server/seed/exerciseOperations.js');
 const { OPERATIONS } = requireNative('./functions/src/operations.js');
@@ -11,15 +11,6 @@ const { OPERATIONS } = requireNative('./functions/src/operations.js');
 const CUSTOMER_ROLES = ['client', 'member', 'owner'];
 const OVERSIZED_TEXT = 'a'.repeat(1_000_004);
 const outcomes = [];
-
-async function fetchAccountData(account) {
-  const path = `users/${account.userId}`;
-  const records = (
-    await Promise.all([fetchDocument(path), ...USER_COLLECTION_NAMES.map((name) => fetchUserRecords(account, name))])
-  ).flat();
-  // Other test files publish empty legs at any time.
-  return records.filter((record) => record.type !== 'emptyLeg');
-}
 
 /** Returns one copy of `value` for each string in it, with that string replaced. */
 function listStringVariants(value, replacement) {

@@ -29,7 +29,7 @@ import {
   fetchUserRecords,
   invokeAt,
   invokeOperation,
-  USER_COLLECTION_NAMES,
+  fetchAccountData,
 } from '../support/server';
 
 let client;
@@ -166,11 +166,7 @@ describe('deleteAccount', () => {
     });
 
     it('leaves no name or email in the account’s records', async () => {
-      const records = await Promise.all([
-        fetchDocument(`users/${client.userId}`),
-        fetchDocument(`threads/${client.userId}`),
-        ...USER_COLLECTION_NAMES.map((name) => fetchUserRecords(client, name)),
-      ]);
+      const records = await Promise.all([fetchAccountData(client), fetchDocument(`threads/${client.userId}`)]);
 
       expect(JSON.stringify(records)).not.toMatch(new RegExp(`${client.name}|${client.email}|Whitmore`));
     });

@@ -4,7 +4,7 @@ import { requireNative } from './requireNative';
 
 const { seedAccount } = requireNative('./dev/server/seed/seedAccount.js');
 
-/** Test files share the emulators, so each account has its own ID and address. */
+/** The tests of one file share a database, so each account has its own ID and address. */
 export function createAccount(overrides = {}) {
   const userId = randomUUID();
   return seedAccount({

@@ -1,7 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 
-import './emulatorRetry';
 import { createPhone, createPhoneServices } from './testPhone';
 import { expectText, pressButton, signInWithPassword } from './userActions';
 import App from '../../App';

@@ -4,6 +4,8 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 
+import { EMULATOR_ADDRESS } from './emulators';
+
 const CUSTOMER_ROLES = ['client', 'member', 'owner'];
 
 /** Each caller's user ID is its name. `account` is its user document, and `claimedRoles` its token's claim. */
@@ -25,7 +27,8 @@ export async function createRulesEnvironment() {
   const environment = await initializeTestEnvironment({
     projectId: `demo-rules-${randomUUID()}`,
     firestore: {
-      ...JSON.parse(readFileSync('firebase.dev.json', 'utf8')).emulators.firestore,
+      host: EMULATOR_ADDRESS.host,
+      port: EMULATOR_ADDRESS.ports.firestore,
       rules: readFileSync('firestore.rules', 'utf8'),
     },
   });

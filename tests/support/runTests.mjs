@@ -1,15 +1,28 @@
 // Usage: npm test -- [JEST_ARGUMENT...]
-import { assertIndexesDeclared } from '../../dev/server/indexCheck.js';
-import { runCommand } from '../../dev/server/processes/childProcesses.js';
+import { runCommand, startServerProcess } from '../../dev/server/processes/childProcesses.js';
 import { runScript } from '../../dev/server/processes/runScript.js';
-import { startBackend } from '../../dev/server/processes/startBackend.js';
+import jestConfig from '../../jest.config.js';
+
+// In the emulator, a query in a transaction locks that collection in every account. Workers that shared a backend
+// would therefore block each other, and time out.
+function startWorkerBackend(addCleanup, workerId) {
+  const backend = startServerProcess(process.execPath, ['tests/support/serveBackend.mjs'], {
+    variables: { JEST_WORKER_ID: workerId },
+    readyPattern: /^Backend \d is ready/,
+    onLine: console.log,
+  });
+  addCleanup(backend.stopProcess);
+  return backend.whenReady;
+}
 
 await runScript(async (addCleanup) => {
-  await startBackend(addCleanup);
+  await Promise.all(
+    Array.from({ length: jestConfig.maxWorkers }, (_, index) => startWorkerBackend(addCleanup, index + 1)),
+  );
   await runCommand('jest', process.argv.slice(2), {
     // Tests assert text that is formatted for the en-US locale.
     LC_ALL: 'en_US.UTF-8',
     // Rendering the whole app allocates heavily, and a larger young generation is collected less often.
     NODE_OPTIONS: '--max-semi-space-size=64 --max-old-space-size=4096',
-  }).finally(assertIndexesDeclared);
+  });
 });

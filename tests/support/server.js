@@ -1,21 +1,16 @@
-import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import './emulatorRetry';
+import './emulators';
+import { gateWrite } from './listenerGate';
 import { requireNative } from './requireNative';
 
 const { getDevDependencies } = requireNative('./dev/server/devDependencies.js');
 const { fetchRecord, fetchRecords } = requireNative('./functions/src/core/records.js');
 const { encodeFields } = requireNative('@aurelane/domain/storedRecord');
 
-export const { invokeOperation } = requireNative('./dev/server/invokeOperation.js');
-export const { invokeAt } = requireNative('./dev/server/seed/invokeAt.js');
+export const invokeOperation = gateWrite(requireNative('./dev/server/invokeOperation.js').invokeOperation);
+export const invokeAt = gateWrite(requireNative('./dev/server/seed/invokeAt.js').invokeAt);
 export const dependencies = getDevDependencies();
-
-// The emulator can abort listCollections while any transaction is open, so the names come from the rules.
-export const USER_COLLECTION_NAMES = readFileSync('firestore.rules', 'utf8')
-  .match(/collectionName in \[(.*?)\]/s)[1]
-  .match(/\w+/g);
 
 export function fetchDocument(path) {
   return fetchRecord(dependencies.firestore.doc(path));
@@ -29,14 +24,21 @@ export function fetchUserRecords({ userId }, collectionName) {
   return fetchRecords(dependencies.firestore.collection(`users/${userId}/${collectionName}`));
 }
 
+/** Returns the user document and the records of each collection under it. */
+export async function fetchAccountData({ userId }) {
+  const reference = dependencies.firestore.doc(`users/${userId}`);
+  const collections = await reference.listCollections();
+  return (await Promise.all([fetchRecord(reference), ...collections.map(fetchRecords)])).flat();
+}
+
 export function fetchMatchingRecords(collectionName, field, value) {
   return fetchRecords(dependencies.firestore.collection(collectionName).where(field, '==', value));
 }
 
 /** Writes fields that no operation would, to set up a state such as an expired record. */
-export function writeDocument(path, fields) {
-  return dependencies.firestore.doc(path).set(encodeFields(fields), { merge: true });
-}
+export const writeDocument = gateWrite((path, fields) =>
+  dependencies.firestore.doc(path).set(encodeFields(fields), { merge: true }),
+);
 
 /** Returns the mail that the local SMTP server received for `email`, oldest first. */
 export async function fetchMail(email) {

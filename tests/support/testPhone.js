@@ -4,8 +4,10 @@ import { randomUUID } from 'node:crypto';
 import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 
+import { EMULATOR_ADDRESS } from './emulators';
 import FakePdfRenderer from './FakePdfRenderer';
 import { createFakeCamera, FakeSignaturePad, TypedDateTimePicker } from './fakeViews';
+import { gateBackend } from './listenerGate';
 import { createMemoryAsyncStorage, createMemorySecureStore } from './memoryStorage';
 import { createEmulatorClient, getEmulatorConfig } from '../../dev/emulatorClient';
 import { createFakeDevice } from '../../dev/fakeDevice';
@@ -41,11 +43,11 @@ export function createPhoneServices(phone) {
   const { appState, biometrics, files, push } = phone;
   const storage = createEncryptedStorage(phone.asyncStorage, createKeyLoader(phone.secureStore));
   const client = createEmulatorClient(
-    { ...getEmulatorConfig(), appName: phone.id },
+    { ...getEmulatorConfig(EMULATOR_ADDRESS), appName: phone.id },
     getReactNativePersistence(storage),
   );
   const services = {
-    ...createSwitchableBackend(client),
+    ...gateBackend(createSwitchableBackend(client)),
     ...createFakeDevice((action) => phone.actions.push(action)),
     appState,
     biometrics,

@@ -5,24 +5,31 @@ import { createSampleSignature } from './featureBuilders';
 import { fetchUserRecords } from './server';
 import testAccounts from '../../dev/testAccounts.json';
 
-/** Waits for an enabled control and presses it. A sheet renders after its screen, so the last match is on top. */
-export async function pressControl(role, name) {
-  const matches = await screen.findAllByRole(role, { name, disabled: false });
+/**
+ * Waits for `getElements` to match, and fires an event on the last match, since a sheet renders after its screen.
+ * The query runs again after the wait, because a snapshot can replace an element during any `await`.
+ */
+async function fireEventOnTopmost(getElements, eventName, ...eventArguments) {
+  await waitFor(getElements);
   expectNamedControls();
-  fireEvent.press(matches.at(-1));
+  fireEvent(getElements().at(-1), eventName, ...eventArguments);
+}
+
+/** Waits for an enabled control and presses it. */
+export function pressControl(role, name) {
+  return fireEventOnTopmost(() => screen.getAllByRole(role, { name, disabled: false }), 'press');
 }
 
 export function pressButton(name) {
   return pressControl('button', name);
 }
 
-export async function openTab(label) {
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${label} tab`)));
+export function openTab(label) {
+  return fireEventOnTopmost(() => screen.getAllByLabelText(new RegExp(`^${label} tab`)), 'press');
 }
 
-export async function fillField(label, text) {
-  const matches = await screen.findAllByLabelText(label);
-  fireEvent.changeText(matches.at(-1), text);
+export function fillField(label, text) {
+  return fireEventOnTopmost(() => screen.getAllByLabelText(label), 'changeText', text);
 }
 
 export async function signInWithPassword(email, password = testAccounts.password) {

@@ -56,6 +56,7 @@ export async function runCommand(command, commandArguments, variables) {
     env: { ...process.env, ...variables },
     stdio: 'inherit',
   });
+  process.once('exit', () => child.kill());
   const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) {
     throw new Error(`${command} exited with code ${exitCode}`);
