@@ -1,4 +1,5 @@
 // An event is a booking (`kind` "owner", "charter" or "block") or a maintenance window (`kind` "maintenance").
+import { DAY_MS } from './duration.js';
 import {
   addLocalDays,
   convertInstantToLocalDate,
@@ -16,6 +17,12 @@ export function buildEventPeriod(start, end, timeZone) {
     startDate: convertInstantToLocalDate(start, timeZone),
     endDate: convertInstantToLocalDate(end - 1, timeZone),
   };
+}
+
+/** An aircraft waits for a `nextLeg` that leaves the same airport within a day, and cannot fly for anyone else meanwhile. */
+export function buildLegPeriod(leg, nextLeg, timeZone) {
+  const isWaiting = nextLeg?.fromIdent === leg.toIdent && nextLeg.departAt - leg.arriveAt <= DAY_MS;
+  return buildEventPeriod(leg.departAt, isWaiting ? nextLeg.departAt : leg.arriveAt, timeZone);
 }
 
 function getStartOfDay(localDate, timeZone) {

@@ -12,6 +12,16 @@ export function calculateRenewal(currentCard, planHours, currentTime) {
   };
 }
 
+export function buildExpiryEntry(card, lapsedHours) {
+  return {
+    id: `expiry:${card.id}`,
+    kind: 'expiry',
+    title: 'Hours expired',
+    date: card.expiryDate,
+    hours: -lapsedHours,
+  };
+}
+
 /**
  * Applies `entries` to `card`. An entry's `hours` are negative for a debit, so a balance is the sum of its card's
  * entries. Returns the updated card, and the entries with their sequence number and running balance.
@@ -25,14 +35,25 @@ export function applyLedgerEntries(card, entries) {
       lastEntrySequence += 1;
       return { flightId: null, rows: [], ...entry, cardId: card.id, sequence: lastEntrySequence, balanceHours };
     });
-  return { card: { ...card, balanceHours, lastEntrySequence }, entries: postedEntries };
+  // A credit can restore hours from an earlier card, so it may raise the total.
+  const totalHours = Math.max(card.totalHours, balanceHours);
+  return { card: { ...card, balanceHours, totalHours, lastEntrySequence }, entries: postedEntries };
 }
 
 /** Returns the reason that `hours` cannot be added to the card's balance, or null. */
-export function getAdjustmentRefusalReason(card, hours) {
-  const balanceHours = addHours(card.balanceHours, hours);
-  if (balanceHours < card.reservedHours) {
-    return 'balance-below-reserved';
+export function getAdjustmentRefusalReason(card, hours, currentTime) {
+  if (summarizeCard(card, currentTime).isExpired) {
+    return 'card-expired';
   }
-  return balanceHours > card.totalHours ? 'balance-above-total' : null;
+  return addHours(card.balanceHours, hours) < card.reservedHours ? 'balance-below-reserved' : null;
+}
+
+/**
+ * Returns `entries`, newest first, ending on the balance that `card` shows. Lapsed hours are posted only at renewal,
+ * so until then their entry is derived.
+ */
+export function includeExpiryEntry(entries, card, currentTime) {
+  const { balanceHours } = summarizeCard(card, currentTime);
+  const entry = { ...buildExpiryEntry(card, subtractHours(card.balanceHours, balanceHours)), detail: '' };
+  return [...applyLedgerEntries(card, [entry]).entries, ...entries];
 }

@@ -11,10 +11,9 @@ export const CREW_ROLE_LABELS = { captain: 'Captain', firstOfficer: 'First Offic
 
 export const seatsSchema = z.int('Enter the number of seats.').min(1).max(99);
 
-export const flightMinutesSchema = z
-  .int('Enter the minutes.')
-  .min(1, 'Enter the minutes.')
-  .max(MAX_LEG_MINUTES, 'A leg lasts at most 24 hours.');
+const minutesSchema = z.int('Enter the minutes.').max(MAX_LEG_MINUTES, 'A leg lasts at most 24 hours.');
+
+export const flightMinutesSchema = minutesSchema.min(1, 'Enter the minutes.');
 
 /** One duration for each leg, in leg order. */
 export const legMinutesSchema = z.array(flightMinutesSchema).min(1).max(MAX_LEG_COUNT);
@@ -59,7 +58,13 @@ export const flightUpdateSchema = flightReferenceSchema.extend({
     .default([]),
 });
 
-export const flightCompletionSchema = flightReferenceSchema.extend({ actualMinutes: legMinutesSchema });
+/** `actualMinutes` is in leg order, with 0 for a leg that was not flown. */
+export const flightCompletionSchema = flightReferenceSchema
+  .extend({ actualMinutes: z.array(minutesSchema.min(0)).max(MAX_LEG_COUNT) })
+  .refine(({ actualMinutes }) => actualMinutes.some((minutes) => minutes > 0), {
+    path: ['actualMinutes', 0],
+    error: 'If no leg was flown, cancel the flight instead.',
+  });
 
 export const flightCancellationSchema = flightReferenceSchema.extend({
   reason: textSchema.min(1, 'Tell the client why.'),
@@ -69,6 +74,11 @@ export const flightPassengersSchema = manifestSchema.extend({ flightId: idSchema
 
 export function canChangePassengers(flight, currentTime) {
   return flight.status === 'confirmed' && currentTime < flight.departAt;
+}
+
+/** `leg` belongs to a completed flight. */
+export function isLegFlown(leg) {
+  return leg.actualMinutes > 0;
 }
 
 export function formatCrewMember({ role, name }) {

@@ -86,6 +86,8 @@ export function createSubmissionSchema(currentTime) {
 
 export const requestReferenceSchema = z.object({ requestId: idSchema });
 
+export const requestPassengersSchema = manifestSchema.extend({ requestId: idSchema }).superRefine(checkManifest);
+
 export const requestDeclineSchema = z.object({
   userId: idSchema,
   requestId: idSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { DAY_MS, HOUR_MS } from './duration.js';
-import { idSchema, nameSchema } from './fieldSchemas.js';
+import { idSchema, localDateSchema, nameSchema } from './fieldSchemas.js';
 import { roundHours, subtractHours } from './hours.js';
 import { addMonthsToDate, convertInstantToLocalDate, parseAsUtc } from './localTime.js';
 
@@ -20,10 +20,12 @@ export const cardSignatureSchema = cardReferenceSchema.extend({
   signaturePng: z.string().max(MAX_SIGNATURE_BASE64_LENGTH).pipe(z.base64()),
 });
 
+/** `receivedDate` is the day on which a transfer arrived, if that was before it is recorded. */
 export const paymentResultSchema = z.object({
   userId: idSchema,
   paymentId: idSchema,
   status: z.enum(['paid', 'failed']),
+  receivedDate: localDateSchema.nullish(),
 });
 
 export const cardAdjustmentSchema = z.object({

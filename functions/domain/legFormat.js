@@ -2,6 +2,7 @@ import { formatClockTime, formatShortDate } from './dateFormat.js';
 import { formatMinutes } from './duration.js';
 import { getTripType } from './leg.js';
 import { countDaysBetween } from './localTime.js';
+import { getTerminalLocalTime } from './tripPhase.js';
 
 /** "9:30 AM EST". A leg that has not reached the server has no zone label, and reads "9:30 AM Teterboro time". */
 export function formatDepartureTime(leg) {
@@ -13,6 +14,13 @@ export function formatArrivalTime(leg) {
   const dayOffset = countDaysBetween(leg.departLocalTime, leg.arriveLocalTime);
   const dayLabel = dayOffset === 0 ? '' : ` ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
   return `${formatClockTime(leg.arriveLocalTime)}${dayLabel} ${leg.arriveZoneLabel}`;
+}
+
+/** "9:10 AM EST", or "11:50 PM EST on Jan 15" for a departure just after midnight. */
+export function formatTerminalTime(leg) {
+  const localTime = getTerminalLocalTime(leg);
+  const dateSuffix = countDaysBetween(localTime, leg.departLocalTime) === 0 ? '' : ` on ${formatShortDate(localTime)}`;
+  return `${formatClockTime(localTime)} ${leg.departZoneLabel}${dateSuffix}`;
 }
 
 /** Returns the `departure` and `arrival` that staff last replaced, each only if it differs from the current one. */
@@ -27,6 +35,11 @@ export function formatReplacedTimes(leg) {
     departure: schedule.departLocalTime !== leg.departLocalTime && datePrefix + formatDepartureTime(schedule),
     arrival: schedule.arriveLocalTime !== leg.arriveLocalTime && formatArrivalTime(schedule),
   };
+}
+
+/** The actual duration of a completed leg, and otherwise the scheduled one. */
+export function formatLegDuration({ actualMinutes, flightMinutes }) {
+  return actualMinutes === 0 ? 'Not flown' : formatMinutes(actualMinutes ?? flightMinutes);
 }
 
 export function formatTimeDifference({ to, timeDifferenceMinutes }) {

@@ -24,3 +24,7 @@ export function checkManifest({ paxCount, passengerIds }, context) {
     context.addIssue({ code: 'custom', path: ['paxCount'], message: 'A passenger is named twice.' });
   }
 }
+
+export function isSameManifest(first, second) {
+  return first.paxCount === second.paxCount && first.passengerIds.join() === second.passengerIds.join();
+}

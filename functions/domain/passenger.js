@@ -47,6 +47,16 @@ export function maskPassengerFields({ idNumber, ...fields }) {
   return idNumber ? { ...fields, idNumberLast4: idNumber.slice(-4) } : fields;
 }
 
+/** A scan covers the ID that it was made of, and not one of another type or a renewal with a later expiry. */
+export function hasCurrentScan({ scans, idType, idExpiry }) {
+  return scans.some((scan) => scan.idType === idType && scan.idExpiry === idExpiry);
+}
+
+/** Returns the passenger's `scans` with one of their current ID added. */
+export function appendScan({ scans, idType, idExpiry }, documentId) {
+  return [...scans, { documentId, idType, idExpiry }];
+}
+
 export function formatMaskedId({ idType, idNumberLast4 }) {
   return `${ID_TYPE_LABELS[idType]} •••• ${idNumberLast4}`;
 }

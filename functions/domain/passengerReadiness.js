@@ -1,4 +1,5 @@
 import { addMonthsToDate, getLocalDate } from './localTime.js';
+import { hasCurrentScan } from './passenger.js';
 
 const ADVISED_PASSPORT_MONTH_COUNT = 6;
 
@@ -22,7 +23,7 @@ const READINESS_ISSUES = [
       isInternational(leg) &&
       passenger.idExpiry < addMonthsToDate(getLastTravelDate(leg), ADVISED_PASSPORT_MONTH_COUNT),
   },
-  { code: 'no-scan', label: 'No scan', isAdvice: true, appliesTo: (passenger) => !passenger.hasScan },
+  { code: 'no-scan', label: 'No scan', isAdvice: true, appliesTo: (passenger) => !hasCurrentScan(passenger) },
 ];
 
 function isInternational(leg) {

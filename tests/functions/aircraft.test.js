@@ -4,20 +4,21 @@ import { DEFAULT_PREFERENCE_FIELDS } from '@aurelane/domain/preferenceSheet';
 
 import { createAccount } from '../support/accountBuilders';
 import {
+  createAircraft,
+  createMaintenanceWindow,
+  createOwnerWithAircraft,
+  createStatement,
+} from '../support/aircraftBuilders';
+import {
   buildLegInput,
   callAs,
   callAsStaff,
+  completeFlight,
   createFlight,
   createQuote,
   createRequest,
   getRelativeDate,
 } from '../support/bookingBuilders';
-import {
-  createAircraft,
-  createMaintenanceWindow,
-  createOwnerWithAircraft,
-  createStatement,
-} from '../support/featureBuilders';
 import { verifyPdfSignature } from '../support/pdfInspection';
 import { dependencies, expectRefusal, fetchUserRecord, fetchUserRecords } from '../support/server';
 
@@ -72,14 +73,16 @@ describe('confirming a flight on a managed tail', () => {
 });
 
 describe('a flight on a managed tail', () => {
+  let flight;
   let flightInput;
 
   beforeEach(async () => {
-    flightInput = { userId: client.userId, flightId: (await bookFlight(client)).id };
+    flight = await bookFlight(client);
+    flightInput = { userId: client.userId, flightId: flight.id };
   });
 
   it('adds its actual hours on completion', async () => {
-    await callAsStaff('completeFlight', { ...flightInput, actualMinutes: [252] });
+    await completeFlight(flight, [252]);
 
     expect(await fetchUserRecord(owner, 'aircraft', aircraft.id)).toMatchObject({
       charterHours: 4.2,
@@ -112,6 +115,38 @@ describe('a flight on a managed tail', () => {
     await callAs(owner, 'releaseAircraftDates', { bookingId: booking.id });
 
     expect(await fetchBookings()).toHaveLength(1);
+  });
+});
+
+describe('a round trip on a managed tail', () => {
+  async function bookLegs(...legs) {
+    const request = await createRequest(client, { legs });
+    return createFlight(client, {
+      request,
+      flightMinutes: legs.map(() => 60),
+      confirmation: { tailNumber: aircraft.tailNumber },
+    });
+  }
+  const bookRoundTrip = (returnDayOffset) =>
+    bookLegs(buildLegInput('KTEB', 'KBOS', 7, '09:00'), buildLegInput('KBOS', 'KTEB', returnDayOffset, '18:00'));
+  const bookAfternoonFlight = () => bookLegs(buildLegInput('KTEB', 'KPHL', 7, '14:00'));
+
+  it('holds the aircraft while it waits for a return that day', async () => {
+    await bookRoundTrip(7);
+
+    await expectRefusal(bookAfternoonFlight(), 'aircraft-unavailable');
+  });
+
+  it('frees the aircraft before a return that is days later', async () => {
+    await bookRoundTrip(10);
+
+    expect((await bookAfternoonFlight()).status).toBe('confirmed');
+  });
+
+  it('takes a leg that was not flown off the calendar', async () => {
+    await completeFlight(await bookRoundTrip(10), [60, 0]);
+
+    expect(await fetchBookings()).toMatchObject([{ startDate: FLIGHT_DATE }]);
   });
 });
 

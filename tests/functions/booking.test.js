@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@aurelane/domain/duration';
+import { convertInstantToLocalTime } from '@aurelane/domain/localTime';
 
 import { createAccount } from '../support/accountBuilders';
 import {
@@ -12,6 +13,8 @@ import {
   createQuote,
   createRequest,
 } from '../support/bookingBuilders';
+import { createMember, fetchActiveCard } from '../support/cardBuilders';
+import { createPassenger } from '../support/passengerBuilders';
 import { expectRefusal, fetchUserRecord, fetchUserRecords, invokeAt } from '../support/server';
 
 let client;
@@ -141,6 +144,38 @@ describe('withdrawQuote', () => {
   });
 });
 
+describe('updateRequestPassengers', () => {
+  it('names a passenger on an open request', async () => {
+    const [request, passenger] = [await createRequest(client), await createPassenger(client)];
+
+    await callAs(client, 'updateRequestPassengers', {
+      requestId: request.id,
+      paxCount: 1,
+      passengerIds: [passenger.id],
+    });
+
+    expect(await fetchUserRecords(client, 'flightRequests')).toMatchObject([{ passengerIds: [passenger.id] }]);
+  });
+
+  it.each([
+    ['an offered', createQuote],
+    ['the accepted', createAcceptedQuote],
+  ])('refuses more passengers than %s quote seats', async (_, createOffer) => {
+    const { requestId } = await createOffer(client, { seats: 9 });
+
+    await expectRefusal(callAs(client, 'updateRequestPassengers', { requestId, paxCount: 10 }), 'too-few-seats');
+  });
+
+  it('refuses after confirmation', async () => {
+    const { requestId } = await createFlight(client);
+
+    await expectRefusal(
+      callAs(client, 'updateRequestPassengers', { requestId, paxCount: 4 }),
+      'request-status-changed',
+    );
+  });
+});
+
 describe('another user’s ID', () => {
   it.each(['acceptQuote', 'declineQuote', 'requestQuoteRenewal', 'cancelFlightRequest'])(
     'is not found by %s',
@@ -189,39 +224,36 @@ describe('closing a request', () => {
   });
 });
 
-describe('flights', () => {
-  it('refuses to confirm a request that has no accepted quote', async () => {
-    const { userId, requestId } = await createQuote(client);
+describe('createStaffBooking', () => {
+  const quote = {
+    aircraftType: 'Challenger 350',
+    seats: 9,
+    priceCents: 4_945_000,
+    currency: 'USD',
+    flightMinutes: [245],
+  };
 
-    await expectRefusal(
-      callAsStaff('confirmFlight', { userId, requestId, tailNumber: 'N731AL' }),
-      'request-status-changed',
-    );
+  it('accepts a departure inside two hours', async () => {
+    const legs = [
+      {
+        fromIdent: 'RJTT',
+        toIdent: 'RJCC',
+        departLocalTime: convertInstantToLocalTime(Date.now() + HOUR_MS, 'Asia/Tokyo'),
+      },
+    ];
+
+    await callAsStaff('createStaffBooking', { userId: client.userId, request: buildRequestInput({ legs }), quote });
+
+    expect(await fetchUserRecords(client, 'flightRequests')).toMatchObject([{ status: 'accepted' }]);
   });
 
-  it('creates one portal-confirmed flight when confirmFlight is repeated', async () => {
-    const { userId, requestId } = await createFlight(client);
+  it('reserves card hours once when it is repeated', async () => {
+    const member = await createMember({ balanceHours: 10 });
+    const input = { userId: member.userId, request: buildRequestInput(), quote: { ...quote, cardHours: 4.3 } };
 
-    await callAsStaff('confirmFlight', { userId, requestId, tailNumber: 'N731AL' });
+    await callAsStaff('createStaffBooking', input);
+    await callAsStaff('createStaffBooking', input);
 
-    expect(await fetchUserRecords(client, 'flights')).toMatchObject([{ status: 'confirmed', portalConfirmed: true }]);
-  });
-
-  it('stores the actual minutes of a completed flight', async () => {
-    const { userId, id: flightId } = await createFlight(client);
-
-    await callAsStaff('completeFlight', { userId, flightId, actualMinutes: [238] });
-
-    expect(await fetchUserRecord(client, 'flights', flightId)).toMatchObject({
-      status: 'completed',
-      legs: [{ actualMinutes: 238 }],
-    });
-  });
-
-  it('refuses to complete a cancelled flight', async () => {
-    const { userId, id: flightId } = await createFlight(client);
-    await callAsStaff('cancelFlight', { userId, flightId, reason: 'Weather' });
-
-    await expectRefusal(callAsStaff('completeFlight', { userId, flightId, actualMinutes: [238] }), 'flight-closed');
+    expect((await fetchActiveCard(member)).reservedHours).toBe(4.3);
   });
 });

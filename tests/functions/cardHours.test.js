@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS } from '@aurelane/domain/duration';
 import { addHours } from '@aurelane/domain/hours';
-import { convertInstantToLocalDate } from '@aurelane/domain/localTime';
+import { addLocalDays, convertInstantToLocalDate } from '@aurelane/domain/localTime';
 import fc from 'fast-check';
 
 import { createAccount, getStaff } from '../support/accountBuilders';
@@ -11,17 +11,14 @@ import {
   buildQuoteInput,
   buildRequestInput,
   callAs,
-  callAsStaff,
+  completeFlight,
   createAcceptedQuote,
   createFlight,
   createQuote,
   createRequest,
 } from '../support/bookingBuilders';
-import { createCard, createMember, fetchActiveCard } from '../support/featureBuilders';
-import { expectRefusal, fetchUserRecords, invokeAt } from '../support/server';
-
-const completeFlight = ({ userId, id }) =>
-  callAsStaff('completeFlight', { userId, flightId: id, actualMinutes: [300] });
+import { createCard, createMember, fetchActiveCard } from '../support/cardBuilders';
+import { expectRefusal, fetchUserRecord, fetchUserRecords, invokeAt } from '../support/server';
 
 describe('reserving hours', () => {
   it('refuses 4.2 h after 5.6 h of 7 h are reserved', async () => {
@@ -93,6 +90,60 @@ describe('renewal', () => {
   });
 });
 
+describe('a renewal whose transfer is recorded three days after the card expired', () => {
+  let member;
+
+  async function recordTransfer(dayOffsetFromExpiry) {
+    member = await createMember({ balanceHours: 20 });
+    const { expiresAt, expiryDate } = await fetchActiveCard(member);
+    const card = await createCard(member, { hours: 25, status: 'pending_payment' });
+    await callAs(member, 'payForCard', { cardId: card.id, paymentId: 'transfer', methodId: 'bank-transfer' });
+    await invokeAt(expiresAt + 3 * DAY_MS, 'recordPayment', await getStaff(), {
+      userId: member.userId,
+      paymentId: 'transfer',
+      status: 'paid',
+      receivedDate: addLocalDays(expiryDate, dayOffsetFromExpiry),
+    });
+  }
+
+  it.each([
+    ['on the last day', 45, 0],
+    ['one day late', 25, 1],
+  ])('and arrived %s has %i hours', async (_, expectedHours, dayOffset) => {
+    await recordTransfer(dayOffset);
+
+    expect((await fetchActiveCard(member)).balanceHours).toBe(expectedHours);
+  });
+
+  it.each([
+    ['in the future', 10],
+    ['before the purchase', -1000],
+  ])('cannot have arrived %s', async (_, dayOffset) => {
+    await expectRefusal(recordTransfer(dayOffset), 'received-date-out-of-range');
+  });
+});
+
+describe('adjustCardHours', () => {
+  async function creditFiveHours(member, instant) {
+    const input = { userId: member.userId, entryId: randomUUID(), hours: 5, reason: 'Refund' };
+    return invokeAt(instant, 'adjustCardHours', await getStaff(), input);
+  }
+
+  it('raises the total of a full card with a credit', async () => {
+    const member = await createMember({ balanceHours: 50 });
+
+    await creditFiveHours(member, Date.now());
+
+    expect(await fetchActiveCard(member)).toMatchObject({ balanceHours: 55, totalHours: 55 });
+  });
+
+  it('refuses a card that has expired', async () => {
+    const member = await createMember({ balanceHours: 20 });
+
+    await expectRefusal(creditFiveHours(member, (await fetchActiveCard(member)).expiresAt), 'card-expired');
+  });
+});
+
 describe('any sequence of card operations', () => {
   const tenthHours = (min, max) => fc.integer({ min, max }).map((tenths) => tenths / 10);
   const stepArbitrary = fc.oneof(
@@ -110,6 +161,9 @@ describe('any sequence of card operations', () => {
     async function closeFlight(name, input) {
       const { requestId } = openTrips.shift() ?? { requestId: 'none' };
       await invoke('confirmFlight', staff, { userId, requestId, tailNumber: 'N731AL' });
+      if (name === 'completeFlight') {
+        currentTime = Math.max(currentTime, (await fetchUserRecord(member, 'flights', requestId)).arriveAt);
+      }
       await invoke(name, staff, { userId, flightId: requestId, ...input });
     }
 
@@ -135,7 +189,7 @@ describe('any sequence of card operations', () => {
         invoke('adjustCardHours', staff, { userId, entryId: randomUUID(), hours, reason: 'Correction' }),
       renewCard: () => createCard(member, { hours: 10, instant: currentTime }),
       async expireCard() {
-        currentTime = (await fetchActiveCard(member)).expiresAt;
+        currentTime = Math.max(currentTime, (await fetchActiveCard(member)).expiresAt);
       },
     };
   }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { callAs, callAsStaff } from '../support/bookingBuilders';
-import { createCard, createMember, createSampleSignature } from '../support/featureBuilders';
+import { createCard, createMember } from '../support/cardBuilders';
 import { extractPdfText } from '../support/pdfInspection';
+import { createSampleSignature } from '../support/sampleFiles';
 import { dependencies, expectRefusal, fetchUserRecord, fetchUserRecords, invokeOperation } from '../support/server';
 
 let member;

@@ -1,6 +1,15 @@
+import { HOUR_MS } from '@aurelane/domain/duration';
+
 import { createAccount } from '../support/accountBuilders';
-import { buildLegInput, callAs, callAsStaff, createQuote, createRequest } from '../support/bookingBuilders';
-import { createEmptyLeg, createMember } from '../support/featureBuilders';
+import {
+  buildLegInput,
+  callAs,
+  callAsStaff,
+  createEmptyLeg,
+  createQuote,
+  createRequest,
+} from '../support/bookingBuilders';
+import { createMember } from '../support/cardBuilders';
 import { expectRefusal, fetchDocument } from '../support/server';
 
 let member;
@@ -32,6 +41,32 @@ describe('requesting an empty leg', () => {
     await callAsStaff('withdrawEmptyLeg', { emptyLegId: emptyLeg.id });
 
     await expectRefusal(requestLeg(member), 'empty-leg-unavailable');
+  });
+});
+
+describe('a quote for an empty leg', () => {
+  it('expires with the listing', async () => {
+    const quote = await createQuote(member, {
+      request: await requestLeg(member),
+      expiresAt: emptyLeg.expiresAt + HOUR_MS,
+    });
+
+    expect(quote.expiresAt).toBe(emptyLeg.expiresAt);
+  });
+
+  it('cannot be issued after withdrawal', async () => {
+    const request = await requestLeg(member);
+    await callAsStaff('withdrawEmptyLeg', { emptyLegId: emptyLeg.id });
+
+    await expectRefusal(createQuote(member, { request }), 'empty-leg-unavailable');
+  });
+
+  it('cannot be asked for again after withdrawal', async () => {
+    const { id: quoteId } = await quoteLeg(member);
+    await callAs(member, 'declineQuote', { quoteId });
+    await callAsStaff('withdrawEmptyLeg', { emptyLegId: emptyLeg.id });
+
+    await expectRefusal(callAs(member, 'requestQuoteRenewal', { quoteId }), 'empty-leg-unavailable');
   });
 });
 

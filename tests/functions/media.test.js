@@ -6,8 +6,8 @@ import { getEmulatorConfig } from '../../dev/emulatorClient';
 import { createAccount, getStaff } from '../support/accountBuilders';
 import { callAsStaff, createFlight } from '../support/bookingBuilders';
 import { EMULATOR_ADDRESS } from '../support/emulators';
-import { createSamplePdf } from '../support/featureBuilders';
 import { requireNative } from '../support/requireNative';
+import { createSamplePdf } from '../support/sampleFiles';
 import { dependencies, fetchMatchingRecords, fetchUserRecord } from '../support/server';
 
 const { fetchIdToken } = requireNative('./dev/server/callableClient.js');

@@ -12,6 +12,11 @@ const CUSTOMER_ROLES = ['client', 'member', 'owner'];
 const OVERSIZED_TEXT = 'a'.repeat(1_000_004);
 const outcomes = [];
 
+/** Omits the notifications that triggers create, which can arrive during any later call. */
+async function fetchSettledData(account) {
+  return (await fetchAccountData(account)).filter(({ type }) => !['emptyLeg', 'message'].includes(type));
+}
+
 /** Returns one copy of `value` for each string in it, with that string replaced. */
 function listStringVariants(value, replacement) {
   if (typeof value === 'string') {
@@ -30,20 +35,20 @@ beforeAll(async () => {
     createAccount({ roles: CUSTOMER_ROLES }),
     getStaff(),
   ]);
-  let accountData = await fetchAccountData(customer);
+  let accountData = await fetchSettledData(customer);
 
   const createCaller = (caller) => async (name, input) => {
     const strangerError = await callAs(stranger, name, input).then(
       () => null,
       (error) => error,
     );
-    const isChangedByStranger = !isDeepStrictEqual(await fetchAccountData(customer), accountData);
+    const isChangedByStranger = !isDeepStrictEqual(await fetchSettledData(customer), accountData);
 
     const result = await callAs(caller, name, input);
-    accountData = await fetchAccountData(customer);
+    accountData = await fetchSettledData(customer);
     const repeatedResult = await callAs(caller, name, input);
     const isChangedByRepeat = !isDeepStrictEqual(
-      [repeatedResult, await fetchAccountData(customer)],
+      [repeatedResult, await fetchSettledData(customer)],
       [result, accountData],
     );
 

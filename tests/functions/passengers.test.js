@@ -1,7 +1,10 @@
+import { hasCurrentScan } from '@aurelane/domain/passenger';
+
 import { createAccount } from '../support/accountBuilders';
 import { callAs, callAsStaff, createFlight, createRequest } from '../support/bookingBuilders';
-import { createPassenger, createScan } from '../support/featureBuilders';
+import { createPassenger, createScan } from '../support/passengerBuilders';
 import {
+  dependencies,
   expectRefusal,
   fetchDocument,
   fetchMatchingRecords,
@@ -139,12 +142,38 @@ describe('deletePassenger', () => {
   });
 });
 
-describe('deleteScanDocument', () => {
-  it('clears hasScan with the last scan', async () => {
-    const documentId = await createScan(client, passenger.id);
+describe('a scan', () => {
+  let documentId;
+
+  beforeEach(async () => {
+    documentId = await createScan(client, passenger.id);
+  });
+
+  const fetchIsCovered = async () => hasCurrentScan(await fetchUserRecord(client, 'passengers', passenger.id));
+
+  it('still covers an ID whose number is corrected', async () => {
+    await updatePassenger({ idNumber: 'X548229931' });
+
+    expect(await fetchIsCovered()).toBe(true);
+  });
+
+  it.each([{ idExpiry: '2109-01-01' }, { idType: 'licence' }])('does not cover a new ID with %j', async (fields) => {
+    await updatePassenger(fields);
+
+    expect(await fetchIsCovered()).toBe(false);
+  });
+
+  it('covers nothing once it is deleted', async () => {
+    await callAs(client, 'deleteScanDocument', { documentId });
+
+    expect(await fetchIsCovered()).toBe(false);
+  });
+
+  it('leaves no encrypted chunk once it is deleted', async () => {
+    const [manifest] = await fetchMatchingRecords('media', 'userId', client.userId);
 
     await callAs(client, 'deleteScanDocument', { documentId });
 
-    expect((await fetchUserRecord(client, 'passengers', passenger.id)).hasScan).toBe(false);
+    expect(await dependencies.firestore.collection(`media/${manifest.id}/chunks`).listDocuments()).toEqual([]);
   });
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { HOUR_MS } from '@aurelane/domain/duration';
+import { DAY_MS, HOUR_MS } from '@aurelane/domain/duration';
 
 import { getStaff } from './accountBuilders';
 import { requireNative } from './requireNative';
-import { fetchUserRecord, invokeAt } from './server';
+import { fetchDocument, fetchUserRecord, invokeAt } from './server';
 
 export const { buildLegInput, getRelativeDate } = requireNative('./dev/server/seed/seedTrip.js');
 
@@ -60,4 +60,24 @@ export async function createFlight(account, { confirmation, ...quoteOverrides } 
   const { userId, requestId } = await createAcceptedQuote(account, quoteOverrides);
   await callAsStaff('confirmFlight', { userId, requestId, tailNumber: 'N731AL', ...confirmation });
   return fetchUserRecord(account, 'flights', requestId);
+}
+
+/** Completes `flight` with the server's clock at its scheduled arrival. */
+export async function completeFlight({ userId, id: flightId, arriveAt }, actualMinutes = [240]) {
+  return invokeAt(arriveAt, 'completeFlight', await getStaff(), { userId, flightId, actualMinutes });
+}
+
+export async function createEmptyLeg(overrides = {}) {
+  const { emptyLegId } = await callAsStaff('publishEmptyLeg', {
+    emptyLegId: randomUUID(),
+    leg: buildLegInput('KPBI', 'KTEB', 30),
+    flightMinutes: 145,
+    aircraftType: 'Phenom 300',
+    seats: 7,
+    priceCents: 890_000,
+    currency: 'USD',
+    expiresAt: Date.now() + DAY_MS,
+    ...overrides,
+  });
+  return fetchDocument(`emptyLegs/${emptyLegId}`);
 }

@@ -66,3 +66,10 @@ export async function waitUntil(predicate, timeoutMs = 60_000) {
   }
   throw new Error(`predicate was not met within timeoutMs ${timeoutMs}: ${predicate}`);
 }
+
+/** A trigger creates the notifications of messages and empty legs, after their operation has returned. */
+export function waitForNotification(account, type) {
+  return waitUntil(async () =>
+    (await fetchUserRecords(account, 'notifications')).find((record) => record.type === type),
+  );
+}

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { expectNamedControls } from './accessibility';
-import { createSampleSignature } from './featureBuilders';
+import { createSampleSignature } from './sampleFiles';
 import { fetchUserRecords } from './server';
 import testAccounts from '../../dev/testAccounts.json';
 

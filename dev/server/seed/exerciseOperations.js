@@ -55,6 +55,7 @@ async function exerciseRequests({ callAsCustomer, callAsStaff, userId }) {
       expiresAt: Date.now() + HOUR_MS,
     });
   const declinedQuote = await issueQuote();
+  await callAsCustomer('updateRequestPassengers', { requestId, paxCount: 3 });
   await callAsCustomer('declineQuote', declinedQuote);
   await callAsCustomer('requestQuoteRenewal', declinedQuote);
   await callAsStaff('withdrawQuote', { userId, ...(await issueQuote()) });
@@ -77,8 +78,8 @@ async function exerciseFlights({ callAsCustomer, callAsStaff, userId }) {
     return { userId, ...(await callAsStaff('confirmFlight', { userId, requestId, tailNumber: 'N731AL' })) };
   }
   const flight = await bookFlight();
-  await callAsStaff('updateFlight', { ...flight, legs: [buildLegInput('KTEB', 'KASE', 8)] });
   await callAsCustomer('updateFlightPassengers', { ...flight, paxCount: 3 });
+  await callAsStaff('updateFlight', { ...flight, legs: [buildLegInput('KTEB', 'KASE', -1)] });
   await callAsStaff('completeFlight', { ...flight, actualMinutes: [240] });
   await callAsStaff('cancelFlight', { ...(await bookFlight()), reason: 'Weather' });
 

@@ -1,6 +1,6 @@
 const BANK_TRANSFER_METHOD = { id: 'bank-transfer', type: 'bankTransfer', label: 'Bank transfer' };
 
-/** Parses "Label: value; Label: value" into `{ label, value }` rows, and appends the payment's `reference`. */
+/** Parses "Label: value; Label: value" into `{ label, value }` rows, which follow the payment's `reference`. */
 export function listBankInstructions({ bankDetails }, reference) {
   const rows = bankDetails
     .split(';')
@@ -12,7 +12,7 @@ export function listBankInstructions({ bankDetails }, reference) {
       }
       return { label: label.trim(), value: valueParts.join(':').trim() };
     });
-  return [...rows, { label: 'Reference', value: reference }];
+  return [{ label: 'Reference', value: reference }, ...rows];
 }
 
 /**

@@ -40,8 +40,17 @@ export function createMediaStore(firestore, settings) {
     });
   }
 
+  async function removeInTransaction(transaction, key) {
+    const manifest = await transaction.fetchRecord(getManifestReference(key));
+    if (manifest) {
+      [getManifestReference(key), ...listChunkReferences(manifest)].forEach(transaction.deleteRecord);
+    }
+  }
+
   return {
     requireManifest,
+    removeInTransaction,
+    remove: (key) => runTransaction(firestore, (transaction) => removeInTransaction(transaction, key)),
 
     /** Resolves with the manifest. Repeating a call succeeds, and different bytes for a stored key are refused. */
     async put(key, bytes) {
@@ -59,6 +68,8 @@ export function createMediaStore(firestore, settings) {
       };
       const storedManifest = (await fetchRecord(getManifestReference(key))) ?? (await writeFile(manifest, bytes));
       if (storedManifest.sha256 !== manifest.sha256) {
+        // An upload that lost a race has written chunks that no manifest lists.
+        await Promise.all(listChunkReferences(manifest).map((reference) => reference.delete()));
         throw createRefusal('file-exists', `File ${key} exists with different content`);
       }
       return manifest;
@@ -68,13 +79,6 @@ export function createMediaStore(firestore, settings) {
       const readChunk = async (reference) =>
         decryptBytes(settings, (await reference.get()).get('bytes'), reference.path);
       return Buffer.concat(await Promise.all(listChunkReferences(await requireManifest(key)).map(readChunk)));
-    },
-
-    async remove(key) {
-      const manifestReference = getManifestReference(key);
-      const batch = firestore.batch().delete(manifestReference);
-      (await manifestReference.collection('chunks').select().get()).forEach(({ ref }) => batch.delete(ref));
-      await batch.commit();
     },
   };
 }

@@ -1,6 +1,7 @@
 // Keeps a managed aircraft's calendar and hours in step with the flights on its tail number.
 import { addFlownLegs } from '@aurelane/domain/aircraft';
-import { buildEventPeriod } from '@aurelane/domain/aircraftSchedule';
+import { buildLegPeriod } from '@aurelane/domain/aircraftSchedule';
+import { isLegFlown } from '@aurelane/domain/flight';
 import { formatRoute } from '@aurelane/domain/legFormat';
 
 import { assertAircraftFree, fetchAircraftByTail, requireAircraft, updateAircraft } from './aircraftRecords.js';
@@ -28,27 +29,36 @@ export async function bookAircraft(transaction, flight) {
   const isCompatible = (event) => event.flightKey === flightKey || (isOwnerFlight && event.kind === 'block');
 
   for (const [legIndex, leg] of flight.legs.entries()) {
-    const period = buildEventPeriod(leg.departAt, leg.arriveAt, aircraft.timeZone);
+    const period = buildLegPeriod(leg, flight.legs[legIndex + 1], aircraft.timeZone);
     await assertAircraftFree(transaction, aircraft, period, isCompatible);
     const details = isOwnerFlight
       ? { kind: 'owner', flightId: flight.id, description: formatRoute([leg]) }
       : { kind: 'charter' };
     const reference = transaction.getReference(ownerId, 'aircraftBookings', `${flightKey}-${legIndex}`);
-    transaction.setRecord(reference, { ...period, ...details, aircraftId, ownerId, flightKey });
+    transaction.setRecord(reference, { ...period, ...details, aircraftId, ownerId, flightKey, legIndex });
+  }
+}
+
+function deleteBookings(transaction, bookings) {
+  for (const { ownerId, id } of bookings) {
+    transaction.deleteRecord(transaction.getReference(ownerId, 'aircraftBookings', id));
   }
 }
 
 export async function releaseAircraft(transaction, flight) {
-  for (const booking of await fetchFlightBookings(transaction, flight)) {
-    transaction.deleteRecord(transaction.getReference(booking.ownerId, 'aircraftBookings', booking.id));
-  }
+  deleteBookings(transaction, await fetchFlightBookings(transaction, flight));
 }
 
-/** `flight.legs` must have their `actualMinutes`. */
-export async function addAircraftHours(transaction, flight) {
-  const [booking] = await fetchFlightBookings(transaction, flight);
-  if (booking) {
-    const aircraft = await requireAircraft(transaction, booking.ownerId, booking.aircraftId);
-    updateAircraft(transaction, aircraft, addFlownLegs(aircraft, flight.legs, booking.kind));
+/** Adds a completed flight's hours, and frees the legs that were not flown. `flight.legs` must have `actualMinutes`. */
+export async function recordAircraftFlight(transaction, flight) {
+  const bookings = await fetchFlightBookings(transaction, flight);
+  if (bookings.length === 0) {
+    return;
   }
+
+  const [{ ownerId, aircraftId, kind }] = bookings;
+  const aircraft = await requireAircraft(transaction, ownerId, aircraftId);
+  updateAircraft(transaction, aircraft, addFlownLegs(aircraft, flight.legs, kind));
+  const unflownBookings = bookings.filter(({ legIndex }) => !isLegFlown(flight.legs[legIndex]));
+  deleteBookings(transaction, unflownBookings);
 }

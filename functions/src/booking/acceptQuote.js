@@ -39,6 +39,7 @@ export async function acceptQuote(dependencies, caller, { quoteId }) {
     updateRequest(transaction, request, {
       status: 'accepted',
       acceptedQuoteId: quoteId,
+      offeredQuoteIds: [],
       quotesExpireAt: null,
       staffActionRequestedAt: currentTime,
     });

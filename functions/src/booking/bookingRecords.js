@@ -24,8 +24,12 @@ export function assertRequestTransition(request, nextStatus) {
   }
 }
 
+export function requireQuote(transaction, userId, quoteId) {
+  return transaction.requireRecord(transaction.getReference(userId, 'quotes', quoteId));
+}
+
 export async function requireQuoteAndRequest(transaction, userId, quoteId) {
-  const quote = await transaction.requireRecord(transaction.getReference(userId, 'quotes', quoteId));
+  const quote = await requireQuote(transaction, userId, quoteId);
   return { quote, request: await requireRequest(transaction, userId, quote.requestId) };
 }
 
@@ -34,7 +38,6 @@ export function updateQuote(transaction, quote, fields) {
 }
 
 /** Returns the request's quotes whose stored status is "offered", including those past `expiresAt`. */
-export function fetchOfferedQuotes(transaction, request) {
-  const quotes = transaction.getCollection(request.userId, 'quotes');
-  return transaction.fetchRecords(quotes.where('requestId', '==', request.id).where('status', '==', 'offered'));
+export function fetchOfferedQuotes(transaction, { userId, offeredQuoteIds }) {
+  return Promise.all(offeredQuoteIds.map((quoteId) => requireQuote(transaction, userId, quoteId)));
 }

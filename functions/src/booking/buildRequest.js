@@ -44,6 +44,7 @@ export async function buildRequest(transaction, client, input, currentTime) {
     legs,
     departAt: legs[0].departAt,
     status: 'submitted',
+    offeredQuoteIds: [],
     quotesExpireAt: null,
     acceptedQuoteId: null,
     declineReason: null,

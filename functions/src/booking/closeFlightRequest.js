@@ -3,6 +3,7 @@ import { formatTripLabel } from '@aurelane/domain/legFormat';
 import {
   assertRequestTransition,
   fetchOfferedQuotes,
+  requireQuote,
   requireRequest,
   updateQuote,
   updateRequest,
@@ -22,15 +23,18 @@ function closeFlightRequest(firestore, userId, requestId, fields) {
     assertRequestTransition(request, fields.status);
 
     if (request.status === 'accepted') {
-      const { cardHours } = await transaction.requireRecord(
-        transaction.getReference(userId, 'quotes', request.acceptedQuoteId),
-      );
+      const { cardHours } = await requireQuote(transaction, userId, request.acceptedQuoteId);
       await releaseTrip(transaction, { ...request, cardHours });
     }
     for (const quote of await fetchOfferedQuotes(transaction, request)) {
       updateQuote(transaction, quote, { status: 'declined', closeReason: 'request-closed' });
     }
-    updateRequest(transaction, request, { ...fields, quotesExpireAt: null, staffActionRequestedAt: null });
+    updateRequest(transaction, request, {
+      ...fields,
+      offeredQuoteIds: [],
+      quotesExpireAt: null,
+      staffActionRequestedAt: null,
+    });
     return request;
   });
 }

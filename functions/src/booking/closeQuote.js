@@ -19,6 +19,7 @@ function closeQuote({ firestore, getCurrentTime }, userId, quoteId, fields) {
     // Staff who withdraw the last open quote owe the client another answer.
     const isBackWithStaff = fields.closeReason === 'withdrawn' && (quotesExpireAt ?? 0) <= getCurrentTime();
     updateRequest(transaction, request, {
+      offeredQuoteIds: otherQuotes.map(({ id }) => id),
       quotesExpireAt,
       ...(isBackWithStaff && {
         status: 'submitted',

@@ -4,6 +4,7 @@ import { assertRequestTransition, requireRequest, updateRequest } from './bookin
 import { buildQuote } from './buildQuote.js';
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
+import { requireAvailableLeg } from '../emptyLegs/emptyLegAvailability.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 
 export async function issueQuote(dependencies, _caller, { userId, requestId, quoteId, expiresAt, ...terms }) {
@@ -26,14 +27,19 @@ export async function issueQuote(dependencies, _caller, { userId, requestId, quo
       );
     }
 
-    transaction.setRecord(reference, {
+    const emptyLeg = request.emptyLegId && (await requireAvailableLeg(transaction, request.emptyLegId, currentTime));
+    const quote = {
       ...(await buildQuote(transaction, request, terms, currentTime)),
       status: 'offered',
-      expiresAt,
-    });
+      // An empty leg cannot be taken after its listing ends.
+      expiresAt: emptyLeg ? Math.min(expiresAt, emptyLeg.expiresAt) : expiresAt,
+    };
+
+    transaction.setRecord(reference, quote);
     updateRequest(transaction, request, {
       status: 'quoted',
-      quotesExpireAt: Math.max(request.quotesExpireAt ?? 0, expiresAt),
+      offeredQuoteIds: [...request.offeredQuoteIds, quoteId],
+      quotesExpireAt: Math.max(request.quotesExpireAt ?? 0, quote.expiresAt),
       staffActionRequestedAt: null,
     });
     return request;

@@ -1,4 +1,9 @@
-import { flightRequestSchema, requestDeclineSchema, requestReferenceSchema } from '@aurelane/domain/flightRequest';
+import {
+  flightRequestSchema,
+  requestDeclineSchema,
+  requestPassengersSchema,
+  requestReferenceSchema,
+} from '@aurelane/domain/flightRequest';
 import {
   newQuoteSchema,
   quoteReferenceSchema,
@@ -14,6 +19,7 @@ import { createStaffBooking } from './createStaffBooking.js';
 import { issueQuote } from './issueQuote.js';
 import { requestQuoteRenewal } from './requestQuoteRenewal.js';
 import { submitFlightRequest } from './submitFlightRequest.js';
+import { updateRequestPassengers } from './updateRequestPassengers.js';
 
 export const BOOKING_OPERATIONS = {
   submitFlightRequest: { roles: CUSTOMER_ROLES, schema: flightRequestSchema, handler: submitFlightRequest },
@@ -21,6 +27,7 @@ export const BOOKING_OPERATIONS = {
   acceptQuote: { roles: CUSTOMER_ROLES, schema: quoteReferenceSchema, handler: acceptQuote },
   declineQuote: { roles: CUSTOMER_ROLES, schema: quoteReferenceSchema, handler: declineQuote },
   requestQuoteRenewal: { roles: CUSTOMER_ROLES, schema: quoteReferenceSchema, handler: requestQuoteRenewal },
+  updateRequestPassengers: { roles: CUSTOMER_ROLES, schema: requestPassengersSchema, handler: updateRequestPassengers },
   issueQuote: { roles: STAFF_ROLES, schema: newQuoteSchema, handler: issueQuote },
   withdrawQuote: { roles: STAFF_ROLES, schema: quoteWithdrawalSchema, handler: withdrawQuote },
   declineFlightRequest: { roles: STAFF_ROLES, schema: requestDeclineSchema, handler: declineFlightRequest },

@@ -5,6 +5,7 @@ import { getQuoteStatus } from '@aurelane/domain/quote';
 import { assertRequestTransition, requireQuoteAndRequest, updateQuote, updateRequest } from './bookingRecords.js';
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
+import { requireAvailableLeg } from '../emptyLegs/emptyLegAvailability.js';
 import { mailOperations } from '../notifications/mailOperations.js';
 
 /** Returns the request to the staff queue, so that operations prices a quote again after it expired or closed. */
@@ -22,6 +23,10 @@ export async function requestQuoteRenewal(dependencies, caller, { quoteId }) {
     }
     if (isDepartureTooSoon(request.departAt, currentTime)) {
       throw createRefusal('departure-too-soon', `Request ${request.id} has departAt ${request.departAt}`);
+    }
+
+    if (request.emptyLegId !== null) {
+      await requireAvailableLeg(transaction, request.emptyLegId, currentTime);
     }
 
     updateQuote(transaction, quote, { renewalRequestedAt: currentTime });

@@ -1,4 +1,4 @@
-import { calculateRenewal } from '@aurelane/domain/cardLedger';
+import { buildExpiryEntry, calculateRenewal } from '@aurelane/domain/cardLedger';
 import { calculateCardExpiry } from '@aurelane/domain/jetCard';
 
 import { fetchActiveCard, postLedgerEntries } from './cardRecords.js';
@@ -13,8 +13,8 @@ export async function activateCard(transaction, card, currentTime) {
   );
   const buildEntry = (kind, title, hours) => ({ id: `${kind}:${card.id}`, kind, title, hours });
 
-  const closingEntries = [
-    buildEntry('expiry', 'Hours expired', -lapsedHours),
+  const closingEntries = currentCard && [
+    buildExpiryEntry(currentCard, lapsedHours),
     buildEntry('carryOut', 'Moved to your new card', -carriedHours),
   ];
   if (currentCard) {

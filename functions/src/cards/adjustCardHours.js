@@ -13,7 +13,7 @@ export async function adjustCardHours({ firestore, getCurrentTime }, _caller, { 
     if (existingEntry) {
       return;
     }
-    const refusalReason = card ? getAdjustmentRefusalReason(card, hours) : 'not-found';
+    const refusalReason = card ? getAdjustmentRefusalReason(card, hours, getCurrentTime()) : 'not-found';
     if (refusalReason) {
       throw createRefusal(
         refusalReason,

@@ -1,4 +1,5 @@
 import { buildDocumentId } from '@aurelane/domain/document';
+import { convertInstantToLocalDate, countDaysBetween, parseAsUtc } from '@aurelane/domain/localTime';
 import { formatAmount } from '@aurelane/domain/money';
 
 import { activateCard } from './activateCard.js';
@@ -51,8 +52,7 @@ async function settlePaidPayment(dependencies, payment, paidAt) {
 }
 
 /** `status` is "paid", which activates the card, or "failed", which leaves it pending_payment. */
-export async function settlePayment(dependencies, payment, status) {
-  const settledAt = dependencies.getCurrentTime();
+export async function settlePayment(dependencies, payment, status, settledAt = dependencies.getCurrentTime()) {
   if (status === 'paid') {
     await settlePaidPayment(dependencies, payment, settledAt);
   } else {
@@ -68,11 +68,26 @@ export async function settlePayment(dependencies, payment, status) {
   });
 }
 
-export async function recordPayment(dependencies, _caller, { userId, paymentId, status }) {
+/** Hours carry over by the day on which the money arrived, however much later staff record it. */
+function convertReceivedDate(receivedDate, payment, currentTime) {
+  const receivedAt = Math.min(Math.max(parseAsUtc(`${receivedDate}T12:00`), payment.createdAt), currentTime);
+  // A date in the bank's zone can be one day from the UTC date.
+  if (Math.abs(countDaysBetween(receivedDate, convertInstantToLocalDate(receivedAt, 'UTC'))) > 1) {
+    throw createRefusal(
+      'received-date-out-of-range',
+      `receivedDate must be between createdAt ${payment.createdAt} and ${currentTime}, received ${receivedDate}`,
+    );
+  }
+  return receivedAt;
+}
+
+export async function recordPayment(dependencies, _caller, { userId, paymentId, status, receivedDate }) {
   const payment = await requireRecord(getUserCollection(dependencies.firestore, userId, 'payments').doc(paymentId));
   // Only the provider knows the result of a charge. Failing one by hand would let the member pay twice.
   if (payment.method.type !== 'bankTransfer') {
     throw createRefusal('not-a-transfer', `Payment ${paymentId} has method type ${payment.method.type}`);
   }
-  await settlePayment(dependencies, payment, status);
+  const currentTime = dependencies.getCurrentTime();
+  const settledAt = receivedDate ? convertReceivedDate(receivedDate, payment, currentTime) : currentTime;
+  await settlePayment(dependencies, payment, status, settledAt);
 }

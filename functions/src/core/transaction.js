@@ -1,9 +1,14 @@
 import { decodeSnapshot, encodeFields } from '@aurelane/domain/storedRecord';
+import DataLoader from 'dataloader';
 
 import { assertRecordExists, getUserCollection } from './records.js';
 
 function createRecordTransaction(firestore, firestoreTransaction, pendingWrites) {
-  const fetchRecord = async (reference) => decodeSnapshot(await firestoreTransaction.get(reference));
+  // Simultaneous reads share one request, and a record that several steps need is read once.
+  const snapshotLoader = new DataLoader((references) => firestoreTransaction.getAll(...references), {
+    cacheKeyFn: (reference) => reference.path,
+  });
+  const fetchRecord = async (reference) => decodeSnapshot(await snapshotLoader.load(reference));
 
   return {
     firestore,

@@ -1,5 +1,3 @@
-import { getUserCollection } from '../core/records.js';
-
 /** Lists a stored file in its user's Documents. `fields` has `id`, `kind`, `title`, `pages` and `createdAt`. */
 export function addDocument(transaction, { key, userId, contentType, byteCount }, fields) {
   transaction.setRecord(transaction.getReference(userId, 'documents', fields.id), {
@@ -12,8 +10,12 @@ export function addDocument(transaction, { key, userId, contentType, byteCount }
   });
 }
 
-/** The file goes first, so that an interrupted call leaves a record from which it can be repeated. */
-export async function removeDocument({ firestore, mediaStore }, document) {
-  await mediaStore.remove(document.fileKey);
-  await getUserCollection(firestore, document.userId, 'documents').doc(document.id).delete();
+/** Deletes a document, if it exists, together with its file. */
+export async function deleteDocument(transaction, mediaStore, userId, documentId) {
+  const reference = transaction.getReference(userId, 'documents', documentId);
+  const document = await transaction.fetchRecord(reference);
+  if (document) {
+    transaction.deleteRecord(reference);
+    await mediaStore.removeInTransaction(transaction, document.fileKey);
+  }
 }

@@ -1,7 +1,7 @@
 import { buildUploadKey } from '@aurelane/domain/media';
-import { ID_TYPE_LABELS } from '@aurelane/domain/passenger';
+import { appendScan, ID_TYPE_LABELS } from '@aurelane/domain/passenger';
 
-import { addDocument, removeDocument } from './documentRecords.js';
+import { addDocument, deleteDocument } from './documentRecords.js';
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
 
@@ -26,11 +26,10 @@ export async function createScanDocument(
         kind: 'id_scan',
         title,
         passengerId,
-        idType,
         pages,
         createdAt: getCurrentTime(),
       });
-      transaction.updateRecord(passengerReference, { hasScan: true });
+      transaction.updateRecord(passengerReference, { scans: appendScan(passenger, documentId) });
     }
     return Boolean(passenger || existingDocument);
   });
@@ -43,29 +42,22 @@ export async function createScanDocument(
   return { documentId };
 }
 
-export async function deleteScanDocument(dependencies, { userId }, { documentId }) {
-  const scan = await runTransaction(dependencies.firestore, async (transaction) => {
-    const documents = transaction.getCollection(userId, 'documents');
-    const document = await transaction.fetchRecord(documents.doc(documentId));
+export async function deleteScanDocument({ firestore, mediaStore }, { userId }, { documentId }) {
+  await runTransaction(firestore, async (transaction) => {
+    const document = await transaction.fetchRecord(transaction.getReference(userId, 'documents', documentId));
     if (!document) {
-      return null;
+      return;
     }
     if (document.kind !== 'id_scan') {
       throw createRefusal('not-found', `Document ${documentId} must have kind id_scan, has ${document.kind}`);
     }
     const passengerReference = transaction.getReference(userId, 'passengers', document.passengerId);
-    const [passenger, scans] = await Promise.all([
-      transaction.fetchRecord(passengerReference),
-      transaction.fetchRecords(documents.where('passengerId', '==', document.passengerId)),
+    const [passenger] = await Promise.all([
+      transaction.requireRecord(passengerReference),
+      deleteDocument(transaction, mediaStore, userId, documentId),
     ]);
-    if (passenger) {
-      transaction.updateRecord(passengerReference, {
-        hasScan: scans.some(({ id, idType }) => id !== documentId && idType === passenger.idType),
-      });
-    }
-    return document;
+    transaction.updateRecord(passengerReference, {
+      scans: passenger.scans.filter((scan) => scan.documentId !== documentId),
+    });
   });
-  if (scan) {
-    await removeDocument(dependencies, scan);
-  }
 }

@@ -11,7 +11,7 @@ export function getEmptyLegReference(firestore, emptyLegId) {
   return firestore.collection('emptyLegs').doc(emptyLegId);
 }
 
-async function requireAvailableLeg(transaction, emptyLegId, currentTime) {
+export async function requireAvailableLeg(transaction, emptyLegId, currentTime) {
   const emptyLeg = await transaction.requireRecord(getEmptyLegReference(transaction.firestore, emptyLegId));
   if (!isEmptyLegAvailable(emptyLeg, currentTime)) {
     throw createRefusal(

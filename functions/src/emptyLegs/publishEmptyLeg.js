@@ -1,5 +1,4 @@
 import { getAirport } from '@aurelane/domain/airports';
-import { isEmptyLegAvailable } from '@aurelane/domain/emptyLeg';
 import { isDepartureTooSoon } from '@aurelane/domain/flightRequest';
 import { formatTripLabel } from '@aurelane/domain/legFormat';
 import { formatPrice } from '@aurelane/domain/money';
@@ -23,22 +22,18 @@ function buildEmptyLeg({ leg: legInput, flightMinutes, ...offer }, currentTime) 
   return { ...leg, ...offer, regions, status: 'available', createdAt: currentTime };
 }
 
-export async function publishEmptyLeg(dependencies, _caller, { emptyLegId, ...input }) {
-  const { firestore, getCurrentTime } = dependencies;
-  const emptyLeg = await runTransaction(firestore, async (transaction) => {
+export async function publishEmptyLeg({ firestore, getCurrentTime }, _caller, { emptyLegId, ...input }) {
+  await runTransaction(firestore, async (transaction) => {
     const reference = getEmptyLegReference(firestore, emptyLegId);
-    const existingLeg = await transaction.fetchRecord(reference);
-    if (existingLeg) {
-      return existingLeg;
+    if (!(await transaction.fetchRecord(reference))) {
+      transaction.setRecord(reference, buildEmptyLeg(input, getCurrentTime()));
     }
-    const newLeg = buildEmptyLeg(input, getCurrentTime());
-    transaction.setRecord(reference, newLeg);
-    return newLeg;
   });
-
-  if (isEmptyLegAvailable(emptyLeg, getCurrentTime())) {
-    const body = `${formatTripLabel([emptyLeg])}, for ${formatPrice(emptyLeg.priceCents, emptyLeg.currency)}`;
-    await notifyMembers(dependencies, { type: 'emptyLeg', recordId: emptyLegId, body });
-  }
   return { emptyLegId };
+}
+
+/** Runs as a trigger, so that the staff call does not take longer as the membership grows. */
+export function handleEmptyLegCreated(dependencies, emptyLeg) {
+  const body = `${formatTripLabel([emptyLeg])}, for ${formatPrice(emptyLeg.priceCents, emptyLeg.currency)}`;
+  return notifyMembers(dependencies, { type: 'emptyLeg', recordId: emptyLeg.id, body }, emptyLeg.createdAt);
 }

@@ -9,7 +9,7 @@ import { runTransactionWithPdf } from '../documents/issuedPdfs.js';
 import { notifyUser } from '../notifications/notifyUser.js';
 
 function buildFlight(request, quote, { tailNumber, crew, legs: legFbos }, currentTime) {
-  const { id, userId, clientName, paxCount, passengerIds, notes, emptyLegId, aircraftId } = request;
+  const { id, userId, clientName, notes, emptyLegId, aircraftId } = request;
   const { aircraftType, seats, priceCents, currency, cardHours, cardHourRows } = quote;
   const legs = quote.legs.map((leg, legIndex) => ({
     ...leg,
@@ -21,8 +21,6 @@ function buildFlight(request, quote, { tailNumber, crew, legs: legFbos }, curren
     id,
     userId,
     clientName,
-    paxCount,
-    passengerIds,
     notes,
     emptyLegId,
     aircraftId,
@@ -55,7 +53,13 @@ async function saveFlight(transaction, flight) {
   }
   assertRequestTransition(request, 'confirmed');
   await bookAircraft(transaction, flight);
-  transaction.setRecord(transaction.getReference(flight.userId, 'flights', flight.id), flight);
+  // The client can change the passengers until this transaction commits.
+  const { paxCount, passengerIds } = request;
+  transaction.setRecord(transaction.getReference(flight.userId, 'flights', flight.id), {
+    ...flight,
+    paxCount,
+    passengerIds,
+  });
   updateRequest(transaction, request, { status: 'confirmed', staffActionRequestedAt: null });
   return true;
 }

@@ -49,6 +49,11 @@ function applyLegChanges(legs, legChanges) {
   });
 }
 
+/** The confirmed request stays in the client's list, where it must not show a replaced time. */
+function updateRequestSchedule(transaction, { userId, requestId, legs, departAt }) {
+  transaction.updateRecord(transaction.getReference(userId, 'flightRequests', requestId), { legs, departAt });
+}
+
 /** Changes times, aircraft, FBOs or crew. The price and card hours stay as they were quoted. */
 export async function updateFlight(dependencies, _caller, { userId, flightId, legs: legChanges, ...changes }) {
   const { revision, legs: savedLegs } = await runTransaction(dependencies.firestore, async (transaction) => {
@@ -70,6 +75,7 @@ export async function updateFlight(dependencies, _caller, { userId, flightId, le
     await bookAircraft(transaction, changedFlight);
     const revisedFlight = { ...changedFlight, revision: flight.revision + 1, changedAt: dependencies.getCurrentTime() };
     updateFlightRecord(transaction, flight, revisedFlight);
+    updateRequestSchedule(transaction, revisedFlight);
     return revisedFlight;
   });
 

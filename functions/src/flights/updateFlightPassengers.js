@@ -1,7 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { canChangePassengers } from '@aurelane/domain/flight';
 import { formatTripLabel } from '@aurelane/domain/legFormat';
+import { isSameManifest } from '@aurelane/domain/manifest';
 
 import { requireFlight, updateFlightRecord } from './flightRecords.js';
 import { assertEnoughSeats } from '../booking/storedLegs.js';
@@ -14,7 +13,7 @@ export async function updateFlightPassengers(dependencies, caller, { flightId, p
   const { firestore, getCurrentTime } = dependencies;
   const changedFlight = await runTransaction(firestore, async (transaction) => {
     const flight = await requireFlight(transaction, caller.userId, flightId);
-    if (flight.paxCount === paxCount && isDeepStrictEqual(flight.passengerIds, passengerIds)) {
+    if (isSameManifest(flight, { paxCount, passengerIds })) {
       return null;
     }
     if (!canChangePassengers(flight, getCurrentTime())) {

@@ -1,10 +1,8 @@
 import { buildIssuedKey } from '@aurelane/domain/media';
-import { getGivenName } from '@aurelane/domain/text';
 
-import { applyMessageToThread, buildPreview, getThreadReference } from './threads.js';
+import { applyMessageToThread, getThreadReference } from './threads.js';
 import { getUserReference } from '../core/records.js';
 import { runTransaction } from '../core/transaction.js';
-import { notifyUser } from '../notifications/notifyUser.js';
 
 async function fetchAttachmentFields(mediaStore, { userId, messageId, attachmentName }) {
   if (attachmentName === null) {
@@ -14,8 +12,7 @@ async function fetchAttachmentFields(mediaStore, { userId, messageId, attachment
   return { attachmentKey: key, attachment: { name: attachmentName, contentType, byteCount } };
 }
 
-export async function sendStaffMessage(dependencies, caller, input) {
-  const { firestore, getCurrentTime, mediaStore } = dependencies;
+export async function sendStaffMessage({ firestore, getCurrentTime, mediaStore }, caller, input) {
   const { userId, messageId, body } = input;
   const message = {
     channelId: userId,
@@ -40,11 +37,6 @@ export async function sendStaffMessage(dependencies, caller, input) {
       transaction.setRecord(reference, message);
       transaction.setRecord(getThreadReference(firestore, userId), applyMessageToThread(thread, account, message));
     }
-  });
-  await notifyUser(dependencies, userId, {
-    type: 'message',
-    recordId: messageId,
-    body: `${getGivenName(caller.name)}: ${buildPreview(message)}`,
   });
   return { messageId };
 }

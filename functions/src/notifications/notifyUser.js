@@ -39,7 +39,7 @@ async function pushNotification({ firestore, pushSender }, userId, reference, { 
 async function notifyAccount(dependencies, account, { type, recordId, eventId = recordId, body }) {
   const { firestore, getCurrentTime, logger, mailer } = dependencies;
   const { category, isMailed, title } = NOTIFICATION_TYPES[type];
-  if (account.status !== 'active' || (category && !account.notifPrefs[category])) {
+  if (account?.status !== 'active' || (category && !account.notifPrefs[category])) {
     return;
   }
   const reference = getUserCollection(firestore, account.id, 'notifications').doc(`${type}:${eventId}`);
@@ -69,8 +69,8 @@ export function notifyUser(dependencies, userId, event) {
   );
 }
 
-/** `notifyUser` for every member. */
-export function notifyMembers(dependencies, event) {
+/** `notifyUser` for every member whose account existed at `occurredAt`. */
+export function notifyMembers(dependencies, event, occurredAt) {
   const { firestore, logger } = dependencies;
   const description = `${event.type} notification`;
   const membersQuery = firestore
@@ -83,7 +83,9 @@ export function notifyMembers(dependencies, event) {
     let members = await fetchRecords(membersQuery);
     while (members.length > 0) {
       await Promise.all(
-        members.map((member) => deliverSafely(logger, description, () => notifyAccount(dependencies, member, event))),
+        members
+          .filter((member) => member.createdAt <= occurredAt)
+          .map((member) => deliverSafely(logger, description, () => notifyAccount(dependencies, member, event))),
       );
       members = members.length < MEMBER_PAGE_SIZE ? [] : await fetchRecords(membersQuery.startAfter(members.at(-1).id));
     }

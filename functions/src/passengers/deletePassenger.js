@@ -3,9 +3,8 @@ import { OPEN_REQUEST_STATUSES } from '@aurelane/domain/requestStatus';
 
 import { getSecretReference } from './passengerSecrets.js';
 import { createRefusal } from '../core/errors.js';
-import { fetchRecords, getUserCollection } from '../core/records.js';
 import { runTransaction } from '../core/transaction.js';
-import { removeDocument } from '../documents/documentRecords.js';
+import { deleteDocument } from '../documents/documentRecords.js';
 
 async function findOpenTrip(transaction, userId, passengerId, currentTime) {
   const fetchTrips = (collectionName, statuses) =>
@@ -22,9 +21,13 @@ async function findOpenTrip(transaction, userId, passengerId, currentTime) {
   return flights.find((flight) => flight.arriveAt > currentTime) ?? requests[0];
 }
 
-export async function deletePassenger(dependencies, { userId }, { passengerId }) {
-  const { firestore, getCurrentTime } = dependencies;
+export async function deletePassenger({ firestore, getCurrentTime, mediaStore }, { userId }, { passengerId }) {
   await runTransaction(firestore, async (transaction) => {
+    const reference = transaction.getReference(userId, 'passengers', passengerId);
+    const passenger = await transaction.fetchRecord(reference);
+    if (!passenger) {
+      return;
+    }
     const trip = await findOpenTrip(transaction, userId, passengerId, getCurrentTime());
     if (trip) {
       throw createRefusal('passenger-on-trip', `Passenger ${passengerId} is on trip ${trip.id}`, {
@@ -32,12 +35,10 @@ export async function deletePassenger(dependencies, { userId }, { passengerId })
         departLocalTime: trip.legs[0].departLocalTime,
       });
     }
-    transaction.deleteRecord(transaction.getReference(userId, 'passengers', passengerId));
+    transaction.deleteRecord(reference);
     transaction.deleteRecord(getSecretReference(firestore, userId, passengerId));
+    await Promise.all(
+      passenger.scans.map(({ documentId }) => deleteDocument(transaction, mediaStore, userId, documentId)),
+    );
   });
-
-  const scans = await fetchRecords(
-    getUserCollection(firestore, userId, 'documents').where('passengerId', '==', passengerId),
-  );
-  await Promise.all(scans.map((scan) => removeDocument(dependencies, scan)));
 }

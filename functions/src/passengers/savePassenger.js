@@ -27,7 +27,7 @@ export async function createPassenger({ firestore, getCurrentTime, settings }, {
     transaction.setRecord(reference, {
       ...maskPassengerFields(fields),
       userId,
-      hasScan: false,
+      scans: [],
       createdAt: getCurrentTime(),
     });
     saveIdNumber(transaction, settings, { userId, passengerId, idNumber: fields.idNumber });
@@ -40,9 +40,7 @@ export async function updatePassenger({ firestore, getCurrentTime, settings }, {
   await runTransaction(firestore, async (transaction) => {
     const reference = transaction.getReference(userId, 'passengers', passengerId);
     const passenger = await transaction.requireRecord(reference);
-    // A scan of a licence does not cover the passport that replaces it.
-    const hasScan = passenger.hasScan && (fields.idType ?? passenger.idType) === passenger.idType;
-    transaction.updateRecord(reference, { ...maskPassengerFields(fields), hasScan });
+    transaction.updateRecord(reference, { ...passenger, ...maskPassengerFields(fields) });
     if (fields.idNumber) {
       saveIdNumber(transaction, settings, { userId, passengerId, idNumber: fields.idNumber });
     }

@@ -1,0 +1,3 @@
+import { requireNative } from './requireNative';
+
+export const { createSamplePdf, createSampleSignature } = requireNative('./dev/server/seed/sampleFiles.js');
