@@ -39,7 +39,11 @@ export async function openPhone(browser, { url, device, outputDirectory, initScr
     pressControl: (role, name) => findTopmost(page.getByRole(role, { name, exact: true })).click(),
     pressButton: (name) => phone.pressControl('button', name),
     openTab: (label) => findTopmost(page.getByLabel(new RegExp(`^${label} tab`))).click(),
-    fillField: (label, text) => findTopmost(page.getByLabel(label, { exact: true })).fill(text),
+    // Focus during a sheet's animation would make the browser scroll the sheet.
+    async fillField(label, text) {
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await findTopmost(page.getByLabel(label, { exact: true })).fill(text);
+    },
     waitForText: (text) => findTopmost(page.getByText(text)).waitFor(),
     scrollToText: (text) =>
       findTopmost(page.getByText(text)).evaluate((element) => element.scrollIntoView({ block: 'center' })),

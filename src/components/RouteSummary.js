@@ -1,5 +1,9 @@
-import { formatMinutes } from '@aurelane/domain/duration';
-import { formatArrivalTime, formatDepartureTime, formatReplacedTimes } from '@aurelane/domain/legFormat';
+import {
+  formatArrivalTime,
+  formatDepartureTime,
+  formatLegDuration,
+  formatReplacedTimes,
+} from '@aurelane/domain/legFormat';
 import { View } from 'react-native';
 
 import AppText from './AppText';
@@ -31,7 +35,7 @@ export default function RouteSummary({ leg, isCompact = false }) {
     <View style={layout.tightStack}>
       <View style={layout.row}>
         <AppText variant={codeVariant}>{leg.from.code}</AppText>
-        <RouteArc caption={formatMinutes(leg.actualMinutes ?? leg.flightMinutes)} style={layout.fill} />
+        <RouteArc caption={formatLegDuration(leg)} style={layout.fill} />
         <AppText variant={codeVariant}>{leg.to.code}</AppText>
       </View>
       <View style={layout.columns}>

@@ -11,7 +11,7 @@ import IconButton from './IconButton';
 import { colors, layout, radii, spacing } from '../styles/tokens';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-const TOP_GAP = 40;
+const TOP_GAP = 56;
 
 function Backdrop(backdropProps) {
   return (

@@ -5,8 +5,8 @@ import DocumentsScreen from '../screens/documents/DocumentsScreen';
 import DocumentViewerScreen from '../screens/documents/DocumentViewerScreen';
 import EmptyLegScreen from '../screens/emptyLegs/EmptyLegScreen';
 import FlightDetailScreen from '../screens/flightDetail/FlightDetailScreen';
-import FlightPassengersScreen from '../screens/flightDetail/FlightPassengersScreen';
 import NotificationListScreen from '../screens/notifications/NotificationListScreen';
+import ManifestScreen from '../screens/passengers/ManifestScreen';
 import PassengerEditorScreen from '../screens/passengers/PassengerEditorScreen';
 import PassengersScreen from '../screens/passengers/PassengersScreen';
 import PreferenceSheetScreen from '../screens/preferences/PreferenceSheetScreen';
@@ -28,7 +28,7 @@ export const STACK_SCREENS = [
   { name: 'DocumentViewer', component: DocumentViewerScreen, options: NO_BACK_GESTURE },
   { name: 'EmptyLeg', component: EmptyLegScreen, getId: ({ params }) => params.emptyLegId },
   { name: 'FlightDetail', component: FlightDetailScreen, getId: ({ params }) => params.flightId },
-  { name: 'FlightPassengers', component: FlightPassengersScreen },
+  { name: 'Manifest', component: ManifestScreen },
   { name: 'NotificationList', component: NotificationListScreen },
   { name: 'PassengerEditor', component: PassengerEditorScreen },
   { name: 'Passengers', component: PassengersScreen },

@@ -1,15 +1,17 @@
-import { maskPassengerFields } from '@aurelane/domain/passenger';
+import { appendScan, maskPassengerFields } from '@aurelane/domain/passenger';
 
 export const PASSENGER_MUTATION_TYPES = ['createPassenger', 'updatePassenger', 'deletePassenger', 'uploadScan'];
 
 function applyMutation(passenger, { type, input, status }) {
   switch (type) {
     case 'createPassenger':
-      return passenger ?? { ...maskPassengerFields(input.fields), id: input.passengerId, hasScan: false };
+      return passenger ?? { ...maskPassengerFields(input.fields), id: input.passengerId, scans: [] };
     case 'updatePassenger':
       return passenger && { ...passenger, ...maskPassengerFields(input.fields) };
     case 'uploadScan':
-      return passenger && { ...passenger, hasScan: passenger.hasScan || status === 'queued' };
+      return passenger && status === 'queued'
+        ? { ...passenger, scans: appendScan(passenger, input.documentId) }
+        : passenger;
     default:
       return status === 'refused' ? passenger : undefined;
   }

@@ -1,6 +1,5 @@
-import { formatClockTime } from '@aurelane/domain/dateFormat';
+import { formatTerminalTime } from '@aurelane/domain/legFormat';
 import { joinDetails } from '@aurelane/domain/text';
-import { getTerminalLocalTime } from '@aurelane/domain/tripPhase';
 
 export function buildCalendarEvent(flight, leg) {
   return {
@@ -9,6 +8,6 @@ export function buildCalendarEvent(flight, leg) {
     endAt: leg.arriveAt,
     timeZone: leg.from.timeZone,
     location: leg.departureFbo ? `${leg.departureFbo.name}, ${leg.departureFbo.address}` : leg.from.name,
-    notes: `Be at the terminal by ${formatClockTime(getTerminalLocalTime(leg))} local time.\n${joinDetails(flight.aircraftType, flight.tailNumber)}`,
+    notes: `Be at the terminal by ${formatTerminalTime(leg)}.\n${joinDetails(flight.aircraftType, flight.tailNumber)}`,
   };
 }

@@ -45,7 +45,7 @@ const MESSAGES_BY_REASON = {
   'passenger-limit': `An account holds at most ${MAX_PASSENGER_COUNT} passengers. Delete one to add another.`,
   'passenger-not-found': 'A passenger named here has been deleted from your list.',
   'passenger-on-trip': ({ route, departLocalTime }) =>
-    `This passenger is on ${route} on ${formatShortDate(departLocalTime)}. Take them off that flight, or cancel the request, first.`,
+    `This passenger is on ${route} on ${formatShortDate(departLocalTime)}. Take them off that trip first.`,
 
   'file-too-large': `That file is over the ${formatByteCount(MAX_FILE_BYTE_COUNT)} limit.`,
   'file-type-unsupported': 'Only PDFs and photos can be sent.',

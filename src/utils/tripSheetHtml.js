@@ -1,10 +1,14 @@
 import { BRAND_MARK_PATHS, OPERATOR_NAME } from '@aurelane/domain/brand';
-import { formatClockTime, formatFullDate } from '@aurelane/domain/dateFormat';
+import { formatFullDate } from '@aurelane/domain/dateFormat';
 import { formatMinutes } from '@aurelane/domain/duration';
 import { formatCrewMember } from '@aurelane/domain/flight';
-import { formatArrivalTime, formatDepartureTime, formatTimeDifference } from '@aurelane/domain/legFormat';
+import {
+  formatArrivalTime,
+  formatDepartureTime,
+  formatTerminalTime,
+  formatTimeDifference,
+} from '@aurelane/domain/legFormat';
 import { formatCount, joinDetails } from '@aurelane/domain/text';
-import { getTerminalLocalTime } from '@aurelane/domain/tripPhase';
 import { escape as escapeHtml } from 'html-escaper';
 
 const STYLES = `
@@ -27,7 +31,7 @@ function listFboLines(fbo) {
 }
 
 function renderLeg(leg) {
-  const terminalLine = `Be at the terminal by ${formatClockTime(getTerminalLocalTime(leg))}`;
+  const terminalLine = `Be at the terminal by ${formatTerminalTime(leg)}`;
   return `<section>
     <h2>${escapeHtml(`${leg.from.city} to ${leg.to.city}`)}</h2>
     ${escapeHtml(joinDetails(formatFullDate(leg.departLocalTime), formatMinutes(leg.flightMinutes), formatTimeDifference(leg)))}

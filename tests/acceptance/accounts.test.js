@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import testAccounts from '../../dev/testAccounts.json';
 import { createAccount } from '../support/accountBuilders';
 import { callAsStaff } from '../support/bookingBuilders';
-import { savePlan } from '../support/featureBuilders';
+import { savePlan } from '../support/cardBuilders';
 import { launchApp, launchSignedIn } from '../support/renderApp';
 import { fetchLoginCode } from '../support/server';
 import { expectText, fillField, openTab, pressButton, signInWithPassword } from '../support/userActions';

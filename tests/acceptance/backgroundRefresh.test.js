@@ -6,7 +6,8 @@ import testAccounts from '../../dev/testAccounts.json';
 import { scheduleBackgroundRefresh } from '../../src/services/backgroundTask';
 import { runBackgroundRefresh } from '../../src/stores/backgroundRefresh';
 import { callAs, createQuote } from '../support/bookingBuilders';
-import { createCard, createMember, sendStaffMessage } from '../support/featureBuilders';
+import { createCard, createMember } from '../support/cardBuilders';
+import { sendStaffMessage } from '../support/messageBuilders';
 import { createPhone, createPhoneServices, getLastAction } from '../support/testPhone';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -2,7 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { createAccount } from '../support/accountBuilders';
 import { buildLegInput } from '../support/bookingBuilders';
-import { createCard, createMember, createPassenger } from '../support/featureBuilders';
+import { createCard, createMember } from '../support/cardBuilders';
+import { createPassenger } from '../support/passengerBuilders';
 import { launchSignedIn } from '../support/renderApp';
 import { fetchUserRecords } from '../support/server';
 import {

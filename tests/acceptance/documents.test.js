@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createMember } from '../support/featureBuilders';
+import { createMember } from '../support/cardBuilders';
 import { launchApp, launchSignedIn, setConnected } from '../support/renderApp';
 import { getLastAction } from '../support/testPhone';
 import { expectNoText, expectText, fillField, pressButton, pressControl } from '../support/userActions';

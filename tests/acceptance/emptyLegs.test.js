@@ -2,8 +2,8 @@ import { HOUR_MS } from '@aurelane/domain/duration';
 import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '../support/accountBuilders';
-import { buildLegInput, callAsStaff } from '../support/bookingBuilders';
-import { createEmptyLeg, createMember } from '../support/featureBuilders';
+import { buildLegInput, callAsStaff, createEmptyLeg } from '../support/bookingBuilders';
+import { createMember } from '../support/cardBuilders';
 import { launchSignedIn } from '../support/renderApp';
 import {
   expectNoText,

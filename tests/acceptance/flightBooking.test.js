@@ -3,7 +3,7 @@ import { convertInstantToLocalTime } from '@aurelane/domain/localTime';
 import { screen } from '@testing-library/react-native';
 
 import testAccounts from '../../dev/testAccounts.json';
-import { createAccount } from '../support/accountBuilders';
+import { createAccount, getStaff } from '../support/accountBuilders';
 import {
   buildLegInput,
   callAsStaff,
@@ -12,12 +12,14 @@ import {
   createQuote,
   createRequest,
 } from '../support/bookingBuilders';
+import { createPassenger } from '../support/passengerBuilders';
 import { launchApp, launchSignedIn } from '../support/renderApp';
-import { fetchUserRecords, writeDocument } from '../support/server';
+import { fetchUserRecords, invokeAt, writeDocument } from '../support/server';
 import {
   chooseAirport,
   chooseDeparture,
   enterAspenRequest,
+  expectRecords,
   expectText,
   openRequest,
   openTab,
@@ -191,6 +193,38 @@ describe('quotes', () => {
   });
 });
 
+describe('a submitted request', () => {
+  it('takes a passenger’s name before it is confirmed', async () => {
+    const passenger = await createPassenger(client);
+    await createRequest(client);
+    await launchSignedIn(client);
+    await openRequest(/Awaiting quotes/);
+
+    await pressButton('3 names still to add');
+    await pressButton('Choose passengers');
+    await pressControl('checkbox', 'James Whitmore');
+    await pressButton('Done');
+    await pressButton('Save passengers');
+
+    await expectRecords(client, 'flightRequests', [{ passengerIds: [passenger.id] }]);
+  });
+
+  it('offers other dates after operations declines it', async () => {
+    const request = await createRequest(client);
+    await callAsStaff('declineFlightRequest', {
+      userId: client.userId,
+      requestId: request.id,
+      reason: 'Runway closed',
+    });
+    await launchSignedIn(client);
+    await openRequest(/Unavailable/);
+
+    await pressButton('Request other dates');
+
+    expect(await screen.findByLabelText('Flying from Teterboro')).toBeOnTheScreen();
+  });
+});
+
 describe('flight log', () => {
   it('lists a confirmed request and not an accepted one (check 10)', async () => {
     await createAcceptedQuote(client, { aircraftType: 'Phenom 300' });
@@ -223,7 +257,11 @@ describe('flight log', () => {
     await launchSignedIn(client);
     await openTab('Trips');
 
-    await callAsStaff(operationName, { userId: client.userId, flightId: flight.id, ...input });
+    await invokeAt(flight.arriveAt, operationName, await getStaff(), {
+      userId: client.userId,
+      flightId: flight.id,
+      ...input,
+    });
 
     await expectText(expectedLabel);
   });

@@ -1,7 +1,8 @@
+import { DAY_MS } from '@aurelane/domain/duration';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { callAsStaff, createFlight, createQuote } from '../support/bookingBuilders';
-import { createCard, createMember, savePlan } from '../support/featureBuilders';
+import { callAsStaff, completeFlight, createFlight, createQuote } from '../support/bookingBuilders';
+import { createCard, createMember, savePlan } from '../support/cardBuilders';
 import { launchSignedIn } from '../support/renderApp';
 import { fetchUserRecords } from '../support/server';
 import { getLastAction } from '../support/testPhone';
@@ -135,6 +136,16 @@ describe('buying a card', () => {
     expect(getLastAction(phone, 'copyText')).toMatch(/^AUR-[0-9A-F]{10}$/);
   });
 
+  it('starts a message to change a purchase that waits for its transfer', async () => {
+    await launchAtPayment();
+    await pressControl('radio', 'Bank transfer');
+    await pressButton('Pay by bank transfer');
+
+    await pressButton('Change or cancel');
+
+    expect(await screen.findByDisplayValue(/change my Super-midsize 50 purchase/)).toBeOnTheScreen();
+  });
+
   it('can be abandoned before payment', async () => {
     const { member } = await launchAtPayment();
 
@@ -151,7 +162,7 @@ describe('usage', () => {
   beforeEach(async () => {
     const member = await createMember({ balanceHours: 50 });
     const flight = await createFlight(member, { flightMinutes: [152], cardHours: 2.8 });
-    await callAsStaff('completeFlight', { userId: member.userId, flightId: flight.id, actualMinutes: [170] });
+    await completeFlight(flight, [170]);
     ({ phone } = await launchSignedIn(member));
     await openTab('Jet Card');
   });
@@ -172,5 +183,17 @@ describe('usage', () => {
         /purchased,,50,50\r\n.*TEB → ASE.*,-2\.8,47\.2$/,
       ),
     );
+  });
+});
+
+describe('an expired card', () => {
+  it('ends its usage on the balance that it shows', async () => {
+    const member = await createMember();
+    await createCard(member, { validityMonths: 1, instant: Date.now() - 60 * DAY_MS });
+    await launchSignedIn(member);
+
+    await openTab('Jet Card');
+
+    expect(await screen.findByRole('button', { name: 'Hours expired' })).toHaveTextContent(/−50 h0 h left/);
   });
 });

@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import { createAccount } from '../support/accountBuilders';
 import { callAsStaff, createFlight } from '../support/bookingBuilders';
-import { createSamplePdf, sendStaffMessage } from '../support/featureBuilders';
+import { sendStaffMessage } from '../support/messageBuilders';
 import {
   launchApp,
   launchSignedIn,
@@ -12,6 +12,7 @@ import {
   setAppStatus,
   setConnected,
 } from '../support/renderApp';
+import { createSamplePdf } from '../support/sampleFiles';
 import { fetchUserRecords, writeDocument } from '../support/server';
 import { getLastAction } from '../support/testPhone';
 import { expectRecords, expectText, fillField, openTab, pressButton } from '../support/userActions';
@@ -42,6 +43,15 @@ describe('the thread', () => {
     await expectText(/ · Read$/);
     await expectText('Of course.');
     await expectText(/^Marcus · /);
+  });
+
+  it('offers notifications while a message waits for its reply', async () => {
+    await openThread();
+
+    await fillField('Message', 'Hello');
+    await pressButton('Send');
+
+    await expectText('Turn on notifications');
   });
 
   it('queues a message with its attachment offline', async () => {
@@ -173,6 +183,17 @@ describe('unread messages', () => {
 
     await screen.findByLabelText('Messages tab, 2 unread', { includeHiddenElements: true });
     expect(await fetchUserRecords(client, 'messages')).toMatchObject([{ readAt: null }, { readAt: null }]);
+  });
+
+  it('are shown offline in a thread that has never loaded', async () => {
+    await sendStaffMessage(client, 'Your departure moved to 8:00.');
+    await launchSignedIn(client);
+    await screen.findByLabelText('Messages tab, 1 unread');
+    await setConnected(false);
+
+    await openTab('Messages');
+
+    await expectText('Your departure moved to 8:00.');
   });
 
   it('clear when they are read on another phone', async () => {

@@ -4,7 +4,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '../support/accountBuilders';
 import { buildLegInput, createFlight, createQuote } from '../support/bookingBuilders';
-import { createMember, createPassenger } from '../support/featureBuilders';
+import { createMember } from '../support/cardBuilders';
+import { createPassenger } from '../support/passengerBuilders';
 import { launchApp, launchSignedIn, setConnected } from '../support/renderApp';
 import { fetchUserRecord, fetchUserRecords } from '../support/server';
 import {

@@ -2,13 +2,13 @@ import { formatFullDate } from '@aurelane/domain/dateFormat';
 import { addLocalMonths, getLocalMonth } from '@aurelane/domain/localTime';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createQuote, getRelativeDate } from '../support/bookingBuilders';
 import {
   createAircraft,
   createMaintenanceWindow,
   createOwnerWithAircraft,
   createStatement,
-} from '../support/featureBuilders';
+} from '../support/aircraftBuilders';
+import { createQuote, getRelativeDate } from '../support/bookingBuilders';
 import { extractPdfText } from '../support/pdfInspection';
 import { launchApp, launchSignedIn, setConnected } from '../support/renderApp';
 import { fetchUserRecords } from '../support/server';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '../support/accountBuilders';
 import { createRequest, getRelativeDate } from '../support/bookingBuilders';
-import { createPassenger } from '../support/featureBuilders';
+import { createPassenger } from '../support/passengerBuilders';
 import { launchSignedIn } from '../support/renderApp';
 import {
   enterPassenger,

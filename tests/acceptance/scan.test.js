@@ -2,9 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '../support/accountBuilders';
 import { getSampleJpeg } from '../support/fakeViews';
-import { createPassenger } from '../support/featureBuilders';
+import { createPassenger } from '../support/passengerBuilders';
 import { launchApp, launchSignedIn } from '../support/renderApp';
-import { expectRecords, expectText, openScanner, pressButton, takePhoto } from '../support/userActions';
+import {
+  enterPassenger,
+  expectRecords,
+  expectText,
+  openScanner,
+  pressButton,
+  pressControl,
+  takePhoto,
+} from '../support/userActions';
 
 let client;
 let passenger;
@@ -42,6 +50,19 @@ describe('scanning a passport', () => {
 
     expect(await screen.findByRole('button', { name: /Passport, James Whitmore/ })).toHaveTextContent(/3 pages/);
     await expectRecords(client, 'documents', [{ kind: 'id_scan', pages: 3, passengerId: passenger.id }]);
+  });
+
+  it('saves a new passenger first, and files the scan under their ID', async () => {
+    await pressButton('Passengers');
+    await pressButton('Add passenger');
+    await enterPassenger({ fullName: 'Sofia Lindqvist' });
+    await pressControl('radio', 'Licence');
+
+    await pressButton('Save and scan licence');
+    await takePhoto('Page 1');
+    await pressButton('Done');
+
+    await expectRecords(client, 'documents', [{ title: 'Licence, Sofia Lindqvist' }]);
   });
 
   it('gives a live hint before the photo is taken', async () => {

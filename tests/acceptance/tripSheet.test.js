@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount, getStaff } from '../support/accountBuilders';
 import { buildLegInput, buildRequestInput, callAsStaff } from '../support/bookingBuilders';
-import { createPassenger } from '../support/featureBuilders';
+import { createPassenger } from '../support/passengerBuilders';
 import { launchSignedIn, setAppStatus, setConnected } from '../support/renderApp';
 import { fetchUserRecord, invokeAt } from '../support/server';
 import { getLastAction } from '../support/testPhone';
@@ -84,7 +84,7 @@ describe('times', () => {
   });
 
   it.each([
-    [-3, 'Be at the terminal by 6:40 PM'],
+    [-3, /^Be at the terminal by 6:40 PM E[SD]T$/],
     [1, /estimated from the schedule$/],
   ])('show the trip’s phase %i hours from departure, offline', async (hourOffset, expectedText) => {
     const { flight } = await openFlight(LUTON_LEG);

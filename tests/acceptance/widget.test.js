@@ -4,7 +4,7 @@ import { act, waitFor } from '@testing-library/react-native';
 
 import testAccounts from '../../dev/testAccounts.json';
 import { callAsStaff, createFlight } from '../support/bookingBuilders';
-import { createMember } from '../support/featureBuilders';
+import { createMember } from '../support/cardBuilders';
 import { launchSignedIn } from '../support/renderApp';
 import { getLastAction } from '../support/testPhone';
 import { expectText, openSettings, pressButton } from '../support/userActions';

@@ -21,7 +21,7 @@ export default function NotificationSettings() {
 
   return (
     <>
-      <PermissionNotice shouldShowDenial />
+      <PermissionNotice message="We can tell you the moment a quote, update or reply arrives." shouldShowDenial />
       <RowGroup>
         {CATEGORIES.map(({ name, ...rowProps }) => (
           <SwitchRow

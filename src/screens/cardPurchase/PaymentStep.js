@@ -21,6 +21,7 @@ import { useServices } from '../../context/ServicesContext';
 import OnlineButton from '../common/OnlineButton';
 import { useAction } from '../common/useAction';
 import { useCurrentTime } from '../common/useCurrentTime';
+import { useAskAbout } from '../messages/recordReferences';
 
 const FAILURE_TITLES = { card: 'Your bank declined the payment', bankTransfer: 'Your transfer did not arrive' };
 const ACTION_LABELS_BY_STATUS = { failed: 'Retry', pending: 'Finish payment' };
@@ -36,6 +37,7 @@ function getActionLabel({ price }, payment, method) {
 export default function PaymentStep({ card }) {
   const navigation = useNavigation();
   const { createId, functions } = useServices();
+  const askAbout = useAskAbout();
   const currentTime = useCurrentTime();
   const payment = useRecord('payments', card.paymentId).record;
   const methodsResult = usePaymentMethods();
@@ -91,6 +93,14 @@ export default function PaymentStep({ card }) {
           subtitle={`Signed ${formatPastInstant(card.signedAt, currentTime)}`}
           onPress={() => navigation.navigate('DocumentViewer', { documentId: buildDocumentId('contract', card.id) })}
         />
+        {stage === 'awaitingTransfer' && (
+          <ListRow
+            icon="swap-horizontal"
+            title="Change or cancel"
+            subtitle="Your concierge checks that no money is on its way."
+            onPress={() => askAbout(null, `I’d like to change my ${card.planName} purchase: `)}
+          />
+        )}
       </RowGroup>
     </PurchaseStep>
   );

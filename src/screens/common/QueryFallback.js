@@ -2,7 +2,11 @@ import EmptyState from '../../components/EmptyState';
 import LoadingPlaceholder from '../../components/LoadingPlaceholder';
 
 const STATE_PROPS = {
-  error: { icon: 'warning-outline', title: 'We couldn’t load this', message: 'Something went wrong on our side.' },
+  error: {
+    icon: 'warning-outline',
+    title: 'We couldn’t load this',
+    message: 'We will keep trying, or you can retry now.',
+  },
   offline: {
     icon: 'cloud-offline-outline',
     title: 'Not saved on this phone',

@@ -12,6 +12,7 @@ import { createEmptyLegsQuery } from '../../stores/queries';
 import RecordList from '../common/RecordList';
 import { useCurrentTime } from '../common/useCurrentTime';
 import { useRemainingPages } from '../common/useRemainingPages';
+import PermissionNotice from '../notifications/PermissionNotice';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
 const NO_FILTERS = { maxDayCount: null, date: null, region: null };
@@ -53,6 +54,9 @@ export default function EmptyLegList() {
           onPress={() => navigation.navigate('EmptyLeg', { emptyLegId: emptyLeg.id })}
         />
       )}
+      footer={
+        <PermissionNotice message="Empty legs go to the first member who accepts. We can tell you as each one opens." />
+      }
       empty={
         hasFilters ? (
           <EmptyState

@@ -12,6 +12,7 @@ import { useRecord } from '../../context/queryHooks';
 import FallbackScreen from '../common/FallbackScreen';
 import Screen from '../common/Screen';
 import { useCurrentTime } from '../common/useCurrentTime';
+import PermissionNotice from '../notifications/PermissionNotice';
 
 export default function FlightDetailScreen({ route }) {
   const currentTime = useCurrentTime();
@@ -39,6 +40,9 @@ export default function FlightDetailScreen({ route }) {
         </Fragment>
       ))}
       <FlightPassengers flight={flight} currentTime={currentTime} />
+      {flight.status === 'confirmed' && (
+        <PermissionNotice message="We can tell you the moment a time, terminal or crew changes." />
+      )}
       <FlightBooking flight={flight} />
     </Screen>
   );

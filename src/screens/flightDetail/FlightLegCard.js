@@ -16,7 +16,9 @@ export default function FlightLegCard({ flight, leg, currentTime }) {
   return (
     <Card isHighlighted={isConfirmed}>
       <View style={layout.wrappingSpreadRow}>
-        <AppText variant="section">{formatTripDate(leg.departLocalTime, currentTime)}</AppText>
+        <AppText variant="section">
+          {flight.legs.length > 1 ? formatTripDate(leg.departLocalTime, currentTime) : 'One way'}
+        </AppText>
         {isConfirmed && <PhaseChip flight={flight} leg={leg} currentTime={currentTime} />}
       </View>
       <RouteSummary leg={leg} />

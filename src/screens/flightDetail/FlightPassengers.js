@@ -15,7 +15,7 @@ export default function FlightPassengers({ flight, currentTime }) {
   const remainingLegs = flight.status === 'confirmed' ? flight.legs.filter((leg) => leg.departAt > currentTime) : [];
   const openEditor =
     canChangePassengers(flight, currentTime) &&
-    (() => navigation.navigate('FlightPassengers', { flightId: flight.id }));
+    (() => navigation.navigate('Manifest', { recordType: 'flight', recordId: flight.id }));
 
   if (!openEditor && (remainingLegs.length === 0 || names.length === 0)) {
     return (

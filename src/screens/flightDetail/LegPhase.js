@@ -1,7 +1,8 @@
-import { formatClockTime, formatDaysAhead } from '@aurelane/domain/dateFormat';
+import { formatDaysAhead } from '@aurelane/domain/dateFormat';
 import { formatCountdown, formatMinutes } from '@aurelane/domain/duration';
 import { formatHours } from '@aurelane/domain/hours';
-import { countDaysToDeparture, getLegPhase, getTerminalLocalTime } from '@aurelane/domain/tripPhase';
+import { formatTerminalTime } from '@aurelane/domain/legFormat';
+import { countDaysToDeparture, getLegPhase } from '@aurelane/domain/tripPhase';
 import { View } from 'react-native';
 
 import AppText from '../../components/AppText';
@@ -37,7 +38,7 @@ function describePhase(flight, leg, currentTime) {
   }
   switch (getLegPhase(leg, currentTime)) {
     case 'today':
-      return { icon: 'location-outline', text: `Be at the terminal by ${formatClockTime(getTerminalLocalTime(leg))}` };
+      return { icon: 'location-outline', text: `Be at the terminal by ${formatTerminalTime(leg)}` };
     case 'inAir':
       return {
         icon: 'time-outline',

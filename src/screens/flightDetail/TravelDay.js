@@ -1,6 +1,5 @@
-import { formatClockTime } from '@aurelane/domain/dateFormat';
 import { formatCrewMember } from '@aurelane/domain/flight';
-import { getTerminalLocalTime } from '@aurelane/domain/tripPhase';
+import { formatArrivalTime, formatTerminalTime } from '@aurelane/domain/legFormat';
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from '../../components/IconButton';
@@ -63,7 +62,7 @@ export default function TravelDay({ flight, leg }) {
       <RowGroup>
         <FboRow
           icon="location-outline"
-          title={`Arrive by ${formatClockTime(getTerminalLocalTime(leg))}`}
+          title={`Arrive by ${formatTerminalTime(leg)}`}
           fbo={leg.departureFbo}
           previousFbo={leg.previous.departureFbo}
         />
@@ -75,7 +74,7 @@ export default function TravelDay({ flight, leg }) {
         />
         <FboRow
           icon="flag-outline"
-          title={`Land at ${formatClockTime(leg.arriveLocalTime)}`}
+          title={`Land at ${formatArrivalTime(leg)}`}
           fbo={leg.arrivalFbo}
           previousFbo={leg.previous.arrivalFbo}
         />

@@ -1,8 +1,10 @@
+import { isStaffMessage } from '@aurelane/domain/message';
 import { useMemo } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 
 import MessageRow from './MessageRow';
-import { buildThreadRows } from './threadRows';
+import { buildThreadRows, mergeUnreadMessages } from './threadRows';
+import { useUnreadMessages } from './useUnreadMessages';
 import EmptyState from '../../components/EmptyState';
 import { useMutations } from '../../context/mutationHooks';
 import { useQuery } from '../../context/queryHooks';
@@ -12,6 +14,7 @@ import { colors, spacing } from '../../styles/tokens';
 import QueryFallback from '../common/QueryFallback';
 import { PagingFooter } from '../common/RecordList';
 import { useToday } from '../common/useToday';
+import PermissionNotice from '../notifications/PermissionNotice';
 
 const getRowId = (row) => row.message.id;
 
@@ -20,7 +23,11 @@ export default function MessageList() {
   const result = useQuery(MESSAGES_QUERY);
   const mutations = useMutations('sendMessage');
   const today = useToday();
-  const rows = useMemo(() => buildThreadRows(result.records, mutations, userId), [result.records, mutations, userId]);
+  const unreadMessages = useUnreadMessages().records;
+  const rows = useMemo(
+    () => buildThreadRows(mergeUnreadMessages(result.records, unreadMessages), mutations, userId),
+    [result.records, unreadMessages, mutations, userId],
+  );
 
   if (rows.length === 0) {
     return (
@@ -44,6 +51,9 @@ export default function MessageList() {
       keyExtractor={getRowId}
       renderItem={({ item }) => <MessageRow {...item} today={today} />}
       onEndReached={result.loadNextPage}
+      ListHeaderComponent={
+        isStaffMessage(rows[0].message) ? null : <PermissionNotice message="We can tell you the moment we reply." />
+      }
       ListFooterComponent={result.hasMore ? PagingFooter : null}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

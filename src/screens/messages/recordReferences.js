@@ -22,7 +22,7 @@ export function buildTripReference(type, { id, legs }) {
   };
 }
 
-/** Returns `askAbout(reference, suggestedBody)`, which opens Messages with the card attached to the draft. */
+/** Returns `askAbout(reference, suggestedBody)`, which opens Messages with a draft. `reference` may be null. */
 export function useAskAbout() {
   const openTab = useOpenTab();
   return (reference, suggestedBody = '') => openTab('Messages', { question: { reference, suggestedBody } });

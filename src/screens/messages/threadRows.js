@@ -25,6 +25,15 @@ function isGroupedWith(message, nextMessage) {
 }
 
 /**
+ * Adds the `unreadMessages` that are newer than `messages`. The thread's listener runs only after Messages is opened, so
+ * its cached result can lack a message that is about to be marked as read.
+ */
+export function mergeUnreadMessages(messages, unreadMessages) {
+  const newerMessages = unreadMessages.filter(({ sentAt }) => sentAt > (messages[0]?.sentAt ?? 0));
+  return [...newerMessages.sort((first, second) => second.sentAt - first.sentAt), ...messages];
+}
+
+/**
  * Merges stored `messages`, newest first, with queued ones. A row has `separatorDate` if it starts a day, and
  * `hasCaption` if it ends a run from one author.
  */

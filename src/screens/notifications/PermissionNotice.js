@@ -4,8 +4,8 @@ import { usePushPermission } from '../../context/PushPermissionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToastAction } from '../common/useAction';
 
-/** Asks for the notification permission where its use is evident. With `shouldShowDenial`, it also explains a denial. */
-export default function PermissionNotice({ shouldShowDenial = false }) {
+/** Asks for the notification permission, with its use as `message`. With `shouldShowDenial`, it explains a denial too. */
+export default function PermissionNotice({ message, shouldShowDenial = false }) {
   const { linking } = useServices();
   const { permission, requestPermission } = usePushPermission();
   const request = useToastAction(requestPermission);
@@ -13,11 +13,7 @@ export default function PermissionNotice({ shouldShowDenial = false }) {
 
   if (permission === 'undetermined') {
     return (
-      <Notice
-        tone="accent"
-        icon="notifications"
-        message="Quotes expire within hours. We can tell you the moment one arrives."
-      >
+      <Notice tone="accent" icon="notifications" message={message}>
         <Button label="Turn on notifications" variant="outline" onPress={request.runAction} />
       </Notice>
     );

@@ -2,6 +2,7 @@ import { addMonthsToDate } from '@aurelane/domain/localTime';
 import { ID_TYPE_LABELS } from '@aurelane/domain/passenger';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import DeletePassengerButton from './DeletePassengerButton';
@@ -9,6 +10,7 @@ import { buildFormValues, createFormSchema } from './passengerForm';
 import PassengerScans from './PassengerScans';
 import PassengerStatusChip from './PassengerStatusChip';
 import { useSavePassenger } from './useSavePassenger';
+import { useScanAction } from './useScanAction';
 import WeightField from './WeightField';
 import Button from '../../components/Button';
 import ChoiceGroup from '../../components/ChoiceGroup';
@@ -27,15 +29,24 @@ const TYPICAL_VALIDITY_MONTHS = 5 * 12;
 
 export default function PassengerEditor({ passenger, newPassengerId }) {
   const navigation = useNavigation();
-  const { deviceInfo } = useServices();
+  const { createId, deviceInfo } = useServices();
+  const [passengerId] = useState(() => passenger?.id ?? newPassengerId ?? createId());
   const today = useToday();
   const form = useForm({
     resolver: zodResolver(createFormSchema(passenger, today)),
     defaultValues: buildFormValues(passenger, deviceInfo.usesUsUnits ? 'lb' : 'kg'),
   });
   const { control } = form;
-  const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
-  const savePassenger = useSavePassenger(passenger, newPassengerId);
+  const { isDirty } = form.formState;
+  const { discardSheet, allowLeaving } = useDiscardGuard(isDirty);
+  const savePassenger = useSavePassenger(passengerId, passenger);
+  const scanAction = useScanAction({
+    form,
+    passengerId,
+    hasChanges: isDirty || !passenger,
+    savePassenger,
+    allowLeaving,
+  });
 
   function closeEditor() {
     allowLeaving();
@@ -52,7 +63,7 @@ export default function PassengerEditor({ passenger, newPassengerId }) {
       trailing={passenger && <PassengerStatusChip passenger={passenger} today={today} />}
       footer={
         <>
-          <FieldError message={errorMessage} />
+          <FieldError message={errorMessage ?? scanAction.errorMessage} />
           <Button label="Save passenger" isPending={isPending} onPress={submitForm} />
         </>
       }
@@ -103,7 +114,7 @@ export default function PassengerEditor({ passenger, newPassengerId }) {
         initialDate={addMonthsToDate(today, TYPICAL_VALIDITY_MONTHS)}
       />
 
-      {passenger && <PassengerScans passenger={passenger} />}
+      <PassengerScans passengerId={passengerId} scanAction={scanAction} />
       {passenger && <DeletePassengerButton passenger={passenger} onDeleted={closeEditor} />}
       {discardSheet}
     </Screen>

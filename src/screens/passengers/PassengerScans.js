@@ -1,6 +1,3 @@
-import { ID_TYPE_LABELS } from '@aurelane/domain/passenger';
-import { useNavigation } from '@react-navigation/native';
-
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import SectionTitle from '../../components/SectionTitle';
@@ -10,11 +7,10 @@ import { createScansQuery } from '../../stores/queries';
 import DocumentRow from '../documents/DocumentRow';
 import MutationCard from '../unsentChanges/MutationCard';
 
-export default function PassengerScans({ passenger }) {
-  const navigation = useNavigation();
-  const { records, hasMore, loadNextPage } = useQuery(createScansQuery(passenger.id));
+export default function PassengerScans({ passengerId, scanAction }) {
+  const { records, hasMore, loadNextPage } = useQuery(createScansQuery(passengerId));
   const unsentScans = useMutations('uploadScan').filter(
-    ({ input, status }) => input.passengerId === passenger.id && status !== 'sent',
+    ({ input, status }) => input.passengerId === passengerId && status !== 'sent',
   );
 
   return (
@@ -27,11 +23,7 @@ export default function PassengerScans({ passenger }) {
         {records.map((document) => (
           <DocumentRow key={document.id} document={document} />
         ))}
-        <ListRow
-          icon="scan-outline"
-          title={`Scan ${ID_TYPE_LABELS[passenger.idType].toLowerCase()}`}
-          onPress={() => navigation.navigate('ScanDocument', { passengerId: passenger.id })}
-        />
+        <ListRow icon="scan-outline" title={scanAction.label} onPress={scanAction.startScan} />
       </RowGroup>
     </>
   );

@@ -1,5 +1,5 @@
 import { formatShortDate } from '@aurelane/domain/dateFormat';
-import { getIdStatus } from '@aurelane/domain/passenger';
+import { getIdStatus, hasCurrentScan } from '@aurelane/domain/passenger';
 
 import StatusChip from '../../components/StatusChip';
 import MutationChip from '../common/MutationChip';
@@ -13,7 +13,7 @@ export function getPassengerStatus(passenger, today) {
   if (idStatus !== 'valid') {
     return idStatus;
   }
-  return passenger.hasScan ? null : 'noScan';
+  return hasCurrentScan(passenger) ? null : 'noScan';
 }
 
 export default function PassengerStatusChip({ passenger, today }) {

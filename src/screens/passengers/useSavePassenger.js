@@ -2,31 +2,29 @@ import { useState } from 'react';
 
 import { pickChangedFields } from './passengerForm';
 import { useMutations } from '../../context/mutationHooks';
-import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 
-/** Returns `savePassenger(fields)`. An edit corrects the passenger's refused change, if there is one. */
-export function useSavePassenger(passenger, newPassengerId) {
-  const { createId } = useServices();
+/** Returns `savePassenger(fields)`. `passenger` is null for a new one. An edit corrects a refused change, if any. */
+export function useSavePassenger(passengerId, passenger) {
   const { mutationQueue } = useSession();
   // Changes are measured from what the form opened with, so they do not undo an edit from another phone.
   const [openedPassenger] = useState(passenger);
   const edits = useMutations('createPassenger', 'updatePassenger').filter(
-    ({ input }) => input.passengerId === passenger?.id,
+    ({ input }) => input.passengerId === passengerId,
   );
   const refusedEdit = edits.find(({ status }) => status === 'refused');
 
   return async function savePassenger(fields) {
     if (!passenger) {
       await mutationQueue.enqueueMutation('createPassenger', {
-        passengerId: newPassengerId ?? createId(),
+        passengerId,
         fullName: fields.fullName,
         fields,
       });
       return;
     }
     const input = {
-      passengerId: passenger.id,
+      passengerId,
       fullName: fields.fullName,
       fields: pickChangedFields(openedPassenger, fields),
     };

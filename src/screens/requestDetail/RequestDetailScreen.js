@@ -1,12 +1,13 @@
 import { formatDestinations } from '@aurelane/domain/legFormat';
-import { getRequestStage } from '@aurelane/domain/requestStatus';
+import { getRequestStage, isRequestOpen } from '@aurelane/domain/requestStatus';
 
+import ClosedRequestActions from './ClosedRequestActions';
 import QuoteList from './QuoteList';
 import RequestMenu from './RequestMenu';
+import RequestPassengers from './RequestPassengers';
 import RequestStageNotice from './RequestStageNotice';
 import RequestSummary from './RequestSummary';
 import { useQueuedRequests } from './useQueuedRequests';
-import Button from '../../components/Button';
 import ProgressSteps from '../../components/ProgressSteps';
 import { useRecord } from '../../context/queryHooks';
 import FallbackScreen from '../common/FallbackScreen';
@@ -39,19 +40,22 @@ export default function RequestDetailScreen({ navigation, route }) {
   }
 
   const stage = getRequestStage(request, currentTime);
-  const openFlight = () => navigation.navigate('FlightDetail', { flightId: request.id });
+
   return (
     <Screen
       title={formatDestinations(request.legs)}
       trailing={<RequestMenu request={request} />}
       subheader={stage in STEP_INDEXES && <ProgressSteps labels={STEP_LABELS} currentIndex={STEP_INDEXES[stage]} />}
-      footer={stage === 'confirmed' && <Button label="View flight" onPress={openFlight} />}
+      footer={!isRequestOpen(request) && <ClosedRequestActions request={request} />}
       updatedAt={result.updatedAt}
     >
       <RequestSummary request={request} currentTime={currentTime} />
       <RequestStageNotice stage={stage} declineReason={request.declineReason} />
-      {stage === 'submitted' && <PermissionNotice />}
+      {stage === 'submitted' && (
+        <PermissionNotice message="Quotes expire within hours. We can tell you the moment one arrives." />
+      )}
       <QuoteList request={request} currentTime={currentTime} />
+      {isRequestOpen(request) && <RequestPassengers request={request} />}
     </Screen>
   );
 }

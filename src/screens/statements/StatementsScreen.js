@@ -10,6 +10,7 @@ import { createStatementsQuery } from '../../stores/queries';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import { useConcierge } from '../common/useConcierge';
+import PermissionNotice from '../notifications/PermissionNotice';
 
 export default function StatementsScreen({ navigation, route }) {
   const result = useQuery(createStatementsQuery(route.params.aircraftId));
@@ -36,6 +37,7 @@ export default function StatementsScreen({ navigation, route }) {
             onPress={() => navigation.navigate('StatementDetail', { statementId: id })}
           />
         )}
+        footer={<PermissionNotice message="We can tell you as soon as each statement is ready." />}
         empty={
           <EmptyState
             icon="receipt-outline"

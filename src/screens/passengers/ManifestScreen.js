@@ -1,10 +1,12 @@
 import { flightPassengersSchema } from '@aurelane/domain/flight';
+import { requestPassengersSchema } from '@aurelane/domain/flightRequest';
 import { formatTripLabel } from '@aurelane/domain/legFormat';
 import { MAX_PAX_COUNT } from '@aurelane/domain/limits';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 
+import ManifestEditor from './ManifestEditor';
 import FieldError from '../../components/FieldError';
 import Footnote from '../../components/Footnote';
 import { useUnsentMutations } from '../../context/mutationHooks';
@@ -15,14 +17,28 @@ import OnlineButton from '../common/OnlineButton';
 import Screen from '../common/Screen';
 import { useFormAction } from '../common/useAction';
 import { useDiscardGuard } from '../common/useDiscardGuard';
-import ManifestEditor from '../passengers/ManifestEditor';
 
-function ManifestForm({ flight }) {
+const OPERATIONS_BY_RECORD_TYPE = {
+  flight: {
+    path: 'flights',
+    functionName: 'updateFlightPassengers',
+    schema: flightPassengersSchema,
+    idName: 'flightId',
+  },
+  request: {
+    path: 'flightRequests',
+    functionName: 'updateRequestPassengers',
+    schema: requestPassengersSchema,
+    idName: 'requestId',
+  },
+};
+
+function ManifestForm({ trip, operation: { functionName, schema, idName } }) {
   const navigation = useNavigation();
   const { functions } = useServices();
   const form = useForm({
-    resolver: zodResolver(flightPassengersSchema),
-    defaultValues: { flightId: flight.id, paxCount: flight.paxCount, passengerIds: flight.passengerIds },
+    resolver: zodResolver(schema),
+    defaultValues: { [idName]: trip.id, paxCount: trip.paxCount, passengerIds: trip.passengerIds },
   });
   const manifest = useWatch({ control: form.control });
   const { discardSheet, allowLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -31,7 +47,7 @@ function ManifestForm({ flight }) {
   );
 
   const { submitForm, isPending, errorMessage } = useFormAction(form, async (values) => {
-    await functions.callFunction('updateFlightPassengers', values);
+    await functions.callFunction(functionName, values);
     allowLeaving();
     navigation.goBack();
   });
@@ -39,7 +55,7 @@ function ManifestForm({ flight }) {
   return (
     <Screen
       title="Who is flying"
-      subtitle={formatTripLabel(flight.legs)}
+      subtitle={formatTripLabel(trip.legs)}
       footer={
         <>
           <FieldError message={errorMessage} />
@@ -56,8 +72,8 @@ function ManifestForm({ flight }) {
     >
       <ManifestEditor
         manifest={manifest}
-        legs={flight.legs}
-        maxPaxCount={Math.min(flight.seats, MAX_PAX_COUNT)}
+        legs={trip.legs}
+        maxPaxCount={Math.min(trip.seats ?? MAX_PAX_COUNT, MAX_PAX_COUNT)}
         errorMessage={form.formState.errors.paxCount?.message}
         onChangeField={(name, value) => form.setValue(name, value, { shouldDirty: true })}
       />
@@ -67,10 +83,12 @@ function ManifestForm({ flight }) {
   );
 }
 
-export default function FlightPassengersScreen({ route }) {
-  const result = useRecord('flights', route.params.flightId);
+/** Changes the passengers of an open request or a confirmed flight. */
+export default function ManifestScreen({ route }) {
+  const operation = OPERATIONS_BY_RECORD_TYPE[route.params.recordType];
+  const result = useRecord(operation.path, route.params.recordId);
   return result.record ? (
-    <ManifestForm flight={result.record} />
+    <ManifestForm trip={result.record} operation={operation} />
   ) : (
     <FallbackScreen title="Who is flying" result={result} />
   );
