@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { MAX_FILE_BYTE_COUNT } from '@aurelane/domain/limits';
 import { buildUploadKey } from '@aurelane/domain/media';
 
 import { createFakeMedia } from '../../dev/fakeMedia';
@@ -49,7 +50,7 @@ describe.each([
   });
 
   it('refuses a file over the limit', async () => {
-    await expect(media.put(key, new Uint8Array(20 * 1024 * 1024 + 1))).rejects.toMatchObject({
+    await expect(media.put(key, new Uint8Array(MAX_FILE_BYTE_COUNT + 1))).rejects.toMatchObject({
       reason: 'file-too-large',
     });
   });

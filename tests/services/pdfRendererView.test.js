@@ -34,12 +34,19 @@ describe('PdfRendererView', () => {
     ['https://pdf-renderer.invalid/', true],
     ['https://other.invalid/', false],
     ['tel:+12125550140', false],
-  ])('answers a navigation to %s with %s, and opens no other app', async (url, isAllowed) => {
+  ])('answers a navigation to %s with %s', async (url, isAllowed) => {
     const { nativeProps } = await renderView();
 
     nativeProps.onShouldStartLoadWithRequest({ nativeEvent: { url, lockIdentifier: 7 } });
 
     expect(NativeWebViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenLastCalledWith(isAllowed, 7);
+  });
+
+  it.each(['https://other.invalid/', 'tel:+12125550140'])('opens no other app for %s', async (url) => {
+    const { nativeProps } = await renderView();
+
+    nativeProps.onShouldStartLoadWithRequest({ nativeEvent: { url, lockIdentifier: 7 } });
+
     expect(Linking.canOpenURL).not.toHaveBeenCalled();
   });
 

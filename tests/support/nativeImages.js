@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { File } from 'expo-file-system';
 
-import { Directory, File, Paths } from 'expo-file-system';
+import { writeCacheFile } from './nativeFileSystem';
 
 /** The native images and contexts that have not been released. */
 export const retainedObjects = new Set();
@@ -16,18 +16,6 @@ function assertRetained(sharedObject) {
     throw new Error('sharedObject was used after its release');
   }
   return sharedObject;
-}
-
-/** Writes to the preset's in-memory file system as a native module would, and returns the URI. */
-export function writeCacheFile(directoryName, content) {
-  const file = new File(Paths.cache, directoryName, randomUUID());
-  file.create({ intermediates: true });
-  file.write(content);
-  return file.uri;
-}
-
-export function listFiles(directory) {
-  return directory.list().flatMap((entry) => (entry instanceof Directory ? listFiles(entry) : entry));
 }
 
 /** An image has only a size, and its file is that size as JSON. */

@@ -25,6 +25,7 @@ const expoModules = {
   ExpoDocumentPicker: { getDocumentAsync: mockAsync({ canceled: true, assets: null }) },
   ExpoHaptics: { impactAsync: mockAsync(), notificationAsync: mockAsync() },
   ExpoImageManipulator: nativeImageManipulator,
+  ExpoIntentLauncher: { startActivity: mockAsync() },
   ExpoLocalAuthentication: { authenticateAsync: mockAsync(), getEnrolledLevelAsync: mockAsync() },
   ExponentImagePicker: { launchImageLibraryAsync: mockAsync({ canceled: true, assets: null }) },
   ExpoNotificationChannelGroupManager: {},
@@ -72,5 +73,3 @@ Object.assign(NativeModules, {
   RNCWebViewModule: {},
 });
 Object.assign(NativeModules.RNCNetInfo, { configure: jest.fn(), getCurrentState: mockAsync({ isConnected: true }) });
-
-jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => {}) }));

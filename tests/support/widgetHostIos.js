@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory } from 'expo-file-system';
 
+import { writeCacheFile } from './nativeFileSystem';
 import { requireNative } from './requireNative';
 import { listNodes } from './widgetTree';
 import widgetPlugins from '../../src/widgets/widgetPlugins.config';
@@ -46,9 +47,7 @@ function inspectTree(tree) {
 
 /** The preset's asset module writes no file, so this one writes to the preset's in-memory file system. */
 async function loadAsset() {
-  const file = new File(Paths.cache, 'asset.png');
-  file.create({ intermediates: true, overwrite: true });
-  return [{ localUri: file.uri }];
+  return [{ localUri: writeCacheFile('ExponentAsset', 'image') }];
 }
 
 /** Replaces the ExpoWidgets native module, and evaluates what it stores as the widget extension does. */
