@@ -1,4 +1,5 @@
 const widgetPlugins = require('./src/widgets/widgetPlugins.config');
+const withWidgetPrivacyManifest = require('./src/widgets/withWidgetPrivacyManifest.config');
 
 const BACKGROUND_COLOR = '#0A0A0F';
 const ACCENT_COLOR = '#C9A84C';
@@ -117,6 +118,7 @@ module.exports = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: PURPOSES.faceId }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR }],
+    withWidgetPrivacyManifest,
     ...widgetPlugins,
   ],
 };

@@ -1,16 +1,22 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+import { IOSConfig } from 'expo/config-plugins';
 
 import { dependencies } from '../../package.json';
 import widgetNames from '../../src/widgets/widgetNames.json';
 
-// Introspection runs every config plugin, and writes no native project.
-const config = JSON.parse(
-  execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
+function runExpo(...commandArguments) {
+  return execFileSync('npx', ['expo', ...commandArguments], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'pipe',
-  }),
-);
+  });
+}
+
+// Introspection runs every config plugin, and writes no native project.
+const config = JSON.parse(runExpo('config', '--type', 'introspect', '--json'));
 const { android, ios } = config._internal.modResults;
 
 describe('the Android configuration', () => {
@@ -98,5 +104,30 @@ describe('the iOS configuration', () => {
       'NSPrivacyAccessedAPICategorySystemBootTime',
       'NSPrivacyAccessedAPICategoryUserDefaults',
     ]);
+  });
+});
+
+describe('the generated Xcode project', () => {
+  let projectDirectory;
+
+  // Introspection skips the Xcode project, so a prebuild writes one outside the repository.
+  beforeAll(() => {
+    projectDirectory = mkdtempSync(join(tmpdir(), 'aurelane-prebuild-'));
+    ['app.config.js', 'package.json'].forEach((name) => cpSync(name, join(projectDirectory, name)));
+    ['assets', 'node_modules', 'src'].forEach((name) => symlinkSync(resolve(name), join(projectDirectory, name)));
+    runExpo('prebuild', projectDirectory, '--platform', 'ios', '--no-install');
+  });
+
+  afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+  it.each(['Aurelane', 'ExpoWidgetsTarget'])('bundles the privacy manifest with the %s target', (targetName) => {
+    const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
+    const resourcePhases = project.hash.project.objects.PBXResourcesBuildPhase;
+
+    const resources = project
+      .pbxTargetByName(targetName)
+      .buildPhases.flatMap(({ value }) => resourcePhases[value]?.files ?? []);
+
+    expect(resources.map(({ comment }) => comment)).toContain('PrivacyInfo.xcprivacy in Resources');
   });
 });
