@@ -75,8 +75,12 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    // The share sheet's Save Image action runs in the app's process, and needs this string.
-    infoPlist: { NSPhotoLibraryAddUsageDescription: PURPOSES.savePhoto },
+    infoPlist: {
+      // Linking.canOpenURL rejects for an unlisted scheme that no app handles.
+      LSApplicationQueriesSchemes: ['tel'],
+      // The share sheet's Save Image action runs in the app's process, and needs this string.
+      NSPhotoLibraryAddUsageDescription: PURPOSES.savePhoto,
+    },
     privacyManifests,
   },
   android: {

@@ -30,11 +30,18 @@ export const linkingService = {
     };
   },
 
-  callPhone(phone) {
+  async callPhone(phone) {
     // "(0)" is a trunk prefix that is not dialled after a country code, as in +44 (0)20 7946 0000.
     const digits = phone.replace(/^(\+\d+) ?\(0\)/, '$1').replace(/[^\d+]/g, '');
-    return Linking.openURL(`tel:${digits}`).catch(() => {
-      throw createReasonError('call-unavailable', 'No app handles the tel: scheme', { phone });
-    });
+    const url = `tel:${digits}`;
+    try {
+      await Linking.openURL(url);
+    } catch {
+      // iOS asks the user to confirm a call, and can reject with the same error when they cancel.
+      const isCancelled = Platform.OS === 'ios' && (await Linking.canOpenURL(url));
+      if (!isCancelled) {
+        throw createReasonError('call-unavailable', 'No app handles the tel: scheme', { phone });
+      }
+    }
   },
 };

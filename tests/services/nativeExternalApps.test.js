@@ -64,9 +64,19 @@ describe('linkingService', () => {
   });
 
   it('reports a device that cannot call', async () => {
+    Linking.canOpenURL.mockResolvedValue(false);
     Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
 
     await expect(linkingService.callPhone('+12125550100')).rejects.toMatchObject({ reason: 'call-unavailable' });
+  });
+
+  it('takes a rejected call for a cancelled confirmation only on an iPhone that can call', async () => {
+    Linking.canOpenURL.mockResolvedValue(true);
+    Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+
+    const reason = await linkingService.callPhone('+12125550100').catch((error) => error.reason);
+
+    expect(reason).toBe(Platform.select({ ios: undefined, android: 'call-unavailable' }));
   });
 
   it('opens directions in the maps app', async () => {

@@ -81,6 +81,10 @@ describe('the iOS configuration', () => {
     expect(purposeKeys.filter((key) => !ios.infoPlist[key].startsWith(config.name))).toEqual([]);
   });
 
+  it('permits asking whether the device can call', () => {
+    expect(ios.infoPlist.LSApplicationQueriesSchemes).toEqual(['tel']);
+  });
+
   it('permits the background task', () => {
     expect(ios.infoPlist).toMatchObject({
       UIBackgroundModes: expect.arrayContaining(['processing']),
