@@ -2,6 +2,7 @@ import { MAX_FILE_BYTE_COUNT } from '@aurelane/domain/limits';
 import { PDF_CONTENT_TYPE } from '@aurelane/domain/media';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { rethrowAsDeviceError } from './deviceError';
 import { resizeImage } from './resizeImage';
@@ -34,7 +35,11 @@ function readWithinLimit(file) {
 }
 
 async function pickFile() {
-  const { assets } = await getDocumentAsync({ type: [PDF_CONTENT_TYPE, 'image/*'], copyToCacheDirectory: true });
+  const { assets } = await getDocumentAsync({
+    type: [PDF_CONTENT_TYPE, 'image/*'],
+    // The iOS picker already returns a copy (`asCopy: true`). Copying that again would leave it undeleted.
+    copyToCacheDirectory: Platform.OS === 'android',
+  });
   return assets ? { name: assets[0].name, bytes: await consumeTemporaryFile(assets[0].uri, readWithinLimit) } : null;
 }
 

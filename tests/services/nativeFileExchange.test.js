@@ -78,8 +78,12 @@ describe('pickerService', () => {
   }
 
   function pickFile(bytes = BYTES) {
-    const uri = writeCacheFile('DocumentPicker', bytes);
-    ExpoDocumentPicker.getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: 'Visa.pdf', uri }] });
+    ExpoDocumentPicker.getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory }) => {
+      // The system picker returns a copy on iOS, and the user's own file on Android.
+      const pickedUri = Platform.OS === 'ios' ? writeCacheFile('Inbox', bytes) : 'content://documents/visa';
+      const uri = copyToCacheDirectory ? writeCacheFile('DocumentPicker', bytes) : pickedUri;
+      return { assets: [{ name: 'Visa.pdf', uri }] };
+    });
     return pickerService.pickFile();
   }
 
