@@ -4,21 +4,31 @@ import { consumeTemporaryFile } from './temporaryFiles';
 
 const JPEG_QUALITY = 0.85;
 
-async function renderImage(source, size) {
+async function renderImage(source, sizes = []) {
   const context = ImageManipulator.manipulate(source);
   try {
-    return await (size ? context.resize(size) : context).renderAsync();
+    sizes.forEach((size) => context.resize(size));
+    return await context.renderAsync();
   } finally {
     context.release();
   }
 }
 
-async function encodeJpeg(image, longSide) {
-  const scale = Math.min(1, longSide / Math.max(image.width, image.height));
-  const resizedImage = await renderImage(image, {
-    width: Math.round(image.width * scale),
-    height: Math.round(image.height * scale),
+/**
+ * Returns the sizes that reduce an image to `longSide`, each about half of the one before. Android's bilinear filter
+ * reads only 2 × 2 pixels, so one large reduction would alias, and the scan check would measure that as sharpness.
+ */
+function listResizeSteps({ width, height }, longSide) {
+  const finalScale = Math.min(1, longSide / Math.max(width, height));
+  const stepCount = Math.max(1, Math.round(-Math.log2(finalScale)));
+  return Array.from({ length: stepCount }, (_, index) => {
+    const scale = finalScale ** ((index + 1) / stepCount);
+    return { width: Math.round(width * scale), height: Math.round(height * scale) };
   });
+}
+
+async function encodeJpeg(image, longSide) {
+  const resizedImage = await renderImage(image, listResizeSteps(image, longSide));
   try {
     const { uri } = await resizedImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     return await consumeTemporaryFile(uri, (file) => file.base64());

@@ -9,7 +9,7 @@ import { cameraPermissionService } from '../../src/services/cameraPermissionServ
 import NativeCamera from '../../src/services/NativeCamera';
 import { createNativeError } from '../support/nativeError';
 import { listFiles } from '../support/nativeFileSystem';
-import { createNativeImage, decodeImageSize, retainedObjects } from '../support/nativeImages';
+import { createNativeImage, decodeImageSize, reductionFactors, retainedObjects } from '../support/nativeImages';
 
 const { ExpoCamera } = globalThis.expo.modules;
 
@@ -49,6 +49,14 @@ describe('NativeCamera', () => {
       { width: 1500, height: 2000 },
       { width: 480, height: 640 },
     ]);
+  });
+
+  it("reduces a still in steps of about half, because Android's filter aliases in one large step", async () => {
+    reductionFactors.length = 0;
+
+    await renderCamera().captureImage([640]);
+
+    expect(reductionFactors).toEqual(Array(3).fill(expect.closeTo(1.85, 1)));
   });
 
   it('takes a silent still in memory', async () => {

@@ -5,6 +5,9 @@ import { writeCacheFile } from './nativeFileSystem';
 /** The native images and contexts that have not been released. */
 export const retainedObjects = new Set();
 
+/** The factor by which each resize reduced an image's width. */
+export const reductionFactors = [];
+
 function createSharedObject(members) {
   const sharedObject = { ...members, release: () => retainedObjects.delete(sharedObject) };
   retainedObjects.add(sharedObject);
@@ -39,6 +42,7 @@ export const nativeImageManipulator = {
     let size = typeof source === 'string' ? JSON.parse(new File(source).textSync()) : assertRetained(source);
     const context = createSharedObject({
       resize(newSize) {
+        reductionFactors.push(size.width / newSize.width);
         size = newSize;
         return context;
       },
