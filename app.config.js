@@ -4,6 +4,8 @@ const withWidgetPrivacyManifest = require('./src/widgets/withWidgetPrivacyManife
 const BACKGROUND_COLOR = '#0A0A0F';
 const ACCENT_COLOR = '#C9A84C';
 const APPLICATION_ID = 'com.aurelane.app';
+// Both stores refuse an upload that repeats a build number.
+const BUILD_NUMBER = 1;
 
 const PURPOSES = {
   calendar: 'Aurelane adds a flight to your calendar when you ask it to.',
@@ -75,6 +77,7 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     infoPlist: {
       // Linking.canOpenURL rejects for an unlisted scheme that no app handles.
       LSApplicationQueriesSchemes: ['tel'],
@@ -85,6 +88,7 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BACKGROUND_COLOR },
     // Only a device push token needs this file.
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
