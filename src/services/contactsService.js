@@ -5,24 +5,28 @@ import { Platform } from 'react-native';
 
 import { rethrowAsDeviceError } from './deviceError';
 
+// expo-contacts passes the name as a data row, which Android's Contacts app ignores in a new contact.
+function presentAndroidForm({ displayName, phone }) {
+  return startActivityAsync('android.intent.action.INSERT', {
+    type: 'vnd.android.cursor.dir/contact',
+    extra: { name: displayName, phone, company: OPERATOR_NAME },
+  });
+}
+
+function presentIosForm({ displayName, phone }) {
+  const [givenName, ...familyNames] = displayName.split(' ');
+  return Contact.presentCreateForm({
+    givenName,
+    familyName: familyNames.join(' '),
+    company: OPERATOR_NAME,
+    jobTitle: 'Concierge',
+    phones: [{ label: 'work', number: phone }],
+  });
+}
+
+const presentForm = Platform.select({ android: presentAndroidForm, ios: presentIosForm });
+
 export const contactsService = {
   /** Opens the system's new-contact form, which needs no access to the address book. */
-  presentNewContact({ displayName, phone }) {
-    // expo-contacts passes the name as a data row, which Android's Contacts app ignores in a new contact.
-    if (Platform.OS === 'android') {
-      const extra = { name: displayName, phone, company: OPERATOR_NAME };
-      return startActivityAsync('android.intent.action.INSERT', {
-        type: 'vnd.android.cursor.dir/contact',
-        extra,
-      }).catch(rethrowAsDeviceError);
-    }
-    const [givenName, ...familyNames] = displayName.split(' ');
-    return Contact.presentCreateForm({
-      givenName,
-      familyName: familyNames.join(' '),
-      company: OPERATOR_NAME,
-      jobTitle: 'Concierge',
-      phones: [{ label: 'work', number: phone }],
-    }).catch(rethrowAsDeviceError);
-  },
+  presentNewContact: (contact) => presentForm(contact).catch(rethrowAsDeviceError),
 };

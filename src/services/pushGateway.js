@@ -1,6 +1,10 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+// Must equal `defaultChannel` in app.config.js, which receives the relay's pushes.
+const ANDROID_CHANNEL_ID = 'default';
+const ANDROID_13_API_LEVEL = 33;
+
 /** The relay's data arrives in the trigger on each platform, and a local notification's in its content. */
 function getNotificationData({ request: { content, trigger } }) {
   return { ...content.data, ...trigger?.payload, ...trigger?.remoteMessage?.data };
@@ -11,15 +15,14 @@ function getPermissionStatus({ granted, canAskAgain, status }) {
     return 'granted';
   }
   // Android 13 reports "denied" before the first request.
-  return status === 'undetermined' || (Platform.OS === 'android' && Platform.Version >= 33 && canAskAgain)
-    ? 'undetermined'
-    : 'denied';
+  const canAndroidAsk = Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL && canAskAgain;
+  return status === 'undetermined' || canAndroidAsk ? 'undetermined' : 'denied';
 }
 
 // Android shows its permission dialog only after a channel exists.
 async function createChannel() {
   if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync('default', {
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
       name: 'Flights and messages',
       importance: Notifications.AndroidImportance.HIGH,
     });
@@ -69,7 +72,7 @@ export const pushGateway = {
     Notifications.scheduleNotificationAsync({
       identifier: content.data.notificationId,
       content,
-      trigger: Platform.OS === 'android' ? { channelId: 'default' } : null,
+      trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL_ID } : null,
     }),
 
   /** Resolves with "granted", "denied" or "undetermined". */

@@ -1,28 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { rethrowAsDeviceError } from './deviceError';
-import { deleteIfExists } from './temporaryFiles';
+import { deleteTemporaryFiles, writeSharedFile } from './temporaryFiles';
 import { buildFileName } from '../utils/fileNames';
 
-const SHARED_DIRECTORY_NAME = 'Shared';
-// The directories in which this app and its native modules leave unencrypted files.
-const TEMPORARY_DIRECTORY_NAMES = [
-  SHARED_DIRECTORY_NAME,
-  'Camera',
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-  'Print',
-];
 // expo-file-system leaves these unescaped in a file URI, and java.net.URI then rejects it on Android.
 const URI_ILLEGAL_PATTERN = /[[\]^]/g;
 
 async function shareFile({ title, contentType, bytes }) {
   const fileName = buildFileName(title.replace(URI_ILLEGAL_PATTERN, ' '), contentType);
-  const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
-  file.create({ intermediates: true, overwrite: true });
-  file.write(bytes);
+  const file = writeSharedFile(fileName, bytes);
   // The receiving app may read the file after this resolves, so it is deleted at the next launch or sign-out.
   await shareAsync(file.uri, { mimeType: contentType, dialogTitle: title });
 }
@@ -56,7 +44,5 @@ export const sharingService = {
   /** Resolves with false if the user cancels. It never replaces an existing file. */
   saveFile: (file) => saveFile(file).catch(rethrowAsDeviceError),
 
-  async deleteTemporaryFiles() {
-    TEMPORARY_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
-  },
+  deleteTemporaryFiles,
 };

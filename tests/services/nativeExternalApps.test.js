@@ -70,7 +70,7 @@ describe('linkingService', () => {
     await expect(linkingService.callPhone('+12125550100')).rejects.toMatchObject({ reason: 'call-unavailable' });
   });
 
-  it('takes a rejected call for a cancelled confirmation only on an iPhone that can call', async () => {
+  it('treats a rejected call as cancelled only on an iPhone that can call', async () => {
     Linking.canOpenURL.mockResolvedValue(true);
     Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
 

@@ -72,6 +72,12 @@ describe('pushGateway', () => {
     );
   });
 
+  it('returns the badge count', async () => {
+    expoModules.ExpoBadgeModule.getBadgeCountAsync.mockResolvedValue(2);
+
+    expect(await pushGateway.getBadge()).toBe(2);
+  });
+
   it('sets the badge while permission is denied', async () => {
     getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
 
