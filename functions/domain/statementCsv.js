@@ -1,5 +1,6 @@
 import { readAmounts } from './statementCsv/amounts.js';
 import { classifyRecords } from './statementCsv/classifyRecords.js';
+import { checkCurrency } from './statementCsv/currency.js';
 import { readDates } from './statementCsv/dates.js';
 import { createLines } from './statementCsv/lines.js';
 import { createRecords } from './statementCsv/records.js';
@@ -17,16 +18,16 @@ function createFailure(errors) {
 /**
  * Reads an accounting export for `month` ("YYYY-MM"), and returns `{ lines, errors }`, one of which is empty. A line is
  * `{ date, category, description, vendor, amountCents }`. An error is `{ rowNumber, message }`, with rows numbered as a
- * spreadsheet shows them.
+ * spreadsheet shows them. If `currency` is given, a file that names another currency is an error.
  */
-export function parseStatementCsv(csvText, { month }) {
+export function parseStatementCsv(csvText, { month, currency }) {
   const { header, rows, error } = readTable(csvText);
   if (error) {
     return createFailure([error]);
   }
 
   const errors = [];
-  const context = { month, reportError: ({ rowNumber }, message) => errors.push({ rowNumber, message }) };
+  const context = { month, currency, reportError: ({ rowNumber }, message) => errors.push({ rowNumber, message }) };
   const records = classifyRecords(createRecords(header, rows, context), context);
   const lineRecords = records.filter(({ kind }) => kind === 'line');
   if (lineRecords.length > MAX_STATEMENT_LINE_COUNT) {
@@ -38,6 +39,7 @@ export function parseStatementCsv(csvText, { month }) {
 
   const parsedRecords = readDates(readAmounts(records, context), context);
   const lines = createLines(parsedRecords, context);
+  checkCurrency(header, rows, context);
   if (errors.length === 0) {
     checkTotals(parsedRecords, context);
   }

@@ -1,9 +1,9 @@
 import { parseStatementCsv } from '@aurelane/domain/statementCsv';
 
 /** Parses a file in which each of `rows` holds the cells of `columnNames`, separated by semicolons. */
-function parseColumns(columnNames, rows) {
+function parseColumns(columnNames, rows, options) {
   const csvText = [`Category;Description;${columnNames}`, ...rows.map((row) => `Fuel;Jet A;${row}`)].join('\n');
-  return parseStatementCsv(csvText, { month: '2026-12' });
+  return parseStatementCsv(csvText, { month: '2026-12', ...options });
 }
 
 const parseAmounts = (amountTexts) => parseColumns('Amount', amountTexts);
@@ -49,9 +49,37 @@ describe('amounts', () => {
     [['(-5)'], 2, 'not a number'],
     [['1000000000.01'], 2, 'limit of 1,000,000,000'],
     [[''], 2, 'amount is missing'],
-    [['$5', '€5'], 3, 'one currency'],
   ])('refuses %j', (texts, rowNumber, cause) => {
     expectError(parseAmounts(texts), rowNumber, cause);
+  });
+});
+
+describe('currencies', () => {
+  it.each([
+    ['USD', ['$5', 'US$5', '5 USD']],
+    ['CAD', ['$5', 'C$5', '5']],
+    ['EUR', ['5 €', 'EUR 5', '5']],
+    ['BRL', ['R$5', 'BRL 5', '5']],
+  ])('reads a statement in %s from %j', (currency, rows) => {
+    expect(listCents(parseColumns('Amount', rows, { currency }))).toEqual([500, 500, 500]);
+  });
+
+  it.each([
+    ['Amount', ['$5', '€5']],
+    ['Amount', ['€5', '5 USD']],
+    ['Amount', ['5 USD', 'A$5']],
+    ['Amount (EUR)', ['5', '$5']],
+    ['Amount;CCY', ['5;USD', '5;TRY']],
+  ])('refuses two currencies under %s in %j', (columnNames, rows) => {
+    expectError(parseColumns(columnNames, rows), 3, 'one currency');
+  });
+
+  it.each([
+    ['Amount', ['€5', '€6'], 2],
+    ['Amount (EUR)', ['5', '6'], 1],
+    ['Amount;Currency', ['5;eur', '6;eur'], 2],
+  ])('refuses euros under %s in %j for a statement in USD', (columnNames, rows, rowNumber) => {
+    expectError(parseColumns(columnNames, rows, { currency: 'USD' }), rowNumber, 'the statement is in USD');
   });
 });
 

@@ -1,4 +1,4 @@
-import { DECIMAL_SEPARATORS, findCurrency, isAmountText, parseAmountReadings } from './amountText.js';
+import { DECIMAL_SEPARATORS, isAmountText, parseAmountReadings } from './amountText.js';
 import { quoteCellText } from './cellText.js';
 import { listPossibleValues, selectConventions } from './conventions.js';
 import { MAX_STATEMENT_LINE_CENTS } from '../statementLimits.js';
@@ -49,27 +49,10 @@ function getMissingAmountMessage({ fieldTexts }) {
     : 'The amount is missing. Enter it, or delete the row.';
 }
 
-/** Codes are compared with codes, and signs with signs, since "$" and "USD" can be the same currency. */
-function checkSingleCurrency(records, reportError) {
-  const firstCurrencies = {};
-  for (const record of records) {
-    const currency = findCurrency([record.currency, ...record.amountCells.map(({ text }) => text)].join(' '));
-    if (currency) {
-      const notation = /^[A-Z]{3}$/.test(currency) ? 'code' : 'sign';
-      firstCurrencies[notation] ??= currency;
-      if (currency !== firstCurrencies[notation]) {
-        const cause = `This amount is in ${currency}, but an earlier one is in ${firstCurrencies[notation]}.`;
-        reportError(record, `${cause} Convert the file to one currency.`);
-      }
-    }
-  }
-}
-
 /** Adds `amountCents` to each record. A file has one decimal separator, which its unambiguous amounts show. */
 export function readAmounts(records, { reportError }) {
   const cellReadings = records.flatMap(({ amountCells }) => amountCells.map(({ text }) => parseAmountReadings(text)));
   const separators = selectConventions(DECIMAL_SEPARATORS, cellReadings);
-  checkSingleCurrency(records, reportError);
 
   return records.map((record) => {
     const signedCents = record.amountCells.map((cell) => readSignedCents(record, cell, { separators, reportError }));

@@ -37,6 +37,11 @@ export function parseHeader(row) {
   return { ...row, columnNames, indexesByField: Object.fromEntries(fieldEntries), fieldCount: fieldEntries.length };
 }
 
+/** Debit and credit columns take precedence over an amount column. */
+export function listAmountFields({ indexesByField }) {
+  return 'debit' in indexesByField ? ['debit', 'credit'] : ['amount'];
+}
+
 /** Returns why `header` cannot be used, or null if it can. */
 export function getHeaderErrorMessage({ cells, columnNames, indexesByField, fieldCount }) {
   const hasField = (field) => field in indexesByField;

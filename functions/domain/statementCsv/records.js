@@ -1,5 +1,6 @@
 import { isAmountText, removeCurrency } from './amountText.js';
 import { createComparisonKey, quoteCellText } from './cellText.js';
+import { listAmountFields } from './header.js';
 
 const AMOUNT_FIELDS = ['amount', 'debit', 'credit'];
 const TEXT_FIELDS = ['date', 'category', 'description', 'vendor'];
@@ -9,10 +10,10 @@ function isBlankAmount(text) {
   return /^[-–—()[\] ]*$/.test(removeCurrency(text));
 }
 
-function createRecord({ rowNumber, cells }, { indexesByField }) {
+function createRecord({ rowNumber, cells }, header) {
+  const { indexesByField } = header;
   const getText = (field) => cells[indexesByField[field]] ?? '';
-  const amountFields = 'debit' in indexesByField ? ['debit', 'credit'] : ['amount'];
-  const amountCells = amountFields.map((field) => ({ field, text: getText(field) }));
+  const amountCells = listAmountFields(header).map((field) => ({ field, text: getText(field) }));
   const leadingCells = cells.slice(0, Math.min(...TEXT_FIELDS.map((field) => indexesByField[field] ?? Infinity)));
   return {
     rowNumber,

@@ -42,8 +42,8 @@ function CsvFields() {
   const [month, currency] = useWatch({ name: ['month', 'currency'] });
   const [csvText, setCsvText] = useState(null);
   const result = useMemo(
-    () => (csvText === null ? { lines: [], errors: [] } : parseStatementCsv(csvText, { month })),
-    [csvText, month],
+    () => (csvText === null ? { lines: [], errors: [] } : parseStatementCsv(csvText, { month, currency })),
+    [csvText, month, currency],
   );
 
   useEffect(() => {
