@@ -88,8 +88,18 @@ describe('debits and credits', () => {
     expect(listCents(parseColumns('Debit;Credit', ['5.00;0.00', '$ -;2.00']))).toEqual([500, -200]);
   });
 
-  it('takes the sign of an amount from a Dr/Cr column', () => {
-    expect(listCents(parseColumns('Amount;Dr/Cr', ['5.00;DR', '2.00;CR']))).toEqual([500, -200]);
+  it.each([
+    ['Dr/Cr', 'DR', 'CR'],
+    ['Dr/Cr', 'Dr.', 'Cr.'],
+    ['Type', 'Bill', 'Credit'],
+  ])('takes the sign of an amount from a %s column with %s and %s', (columnName, debitLabel, creditLabel) => {
+    const result = parseColumns(`Amount;${columnName}`, [`5.00;${debitLabel}`, `2.00;${creditLabel}`]);
+
+    expect(listCents(result)).toEqual([500, -200]);
+  });
+
+  it('refuses an unknown label in a Dr/Cr column', () => {
+    expectError(parseColumns('Amount;Dr/Cr', ['5.00;H']), 2, '“H” is neither a debit nor a credit');
   });
 
   it.each([

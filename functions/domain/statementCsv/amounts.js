@@ -1,13 +1,18 @@
 import { DECIMAL_SEPARATORS, isAmountText, parseAmountReadings } from './amountText.js';
-import { quoteCellText } from './cellText.js';
+import { createComparisonKey, quoteCellText } from './cellText.js';
 import { listPossibleValues, selectConventions } from './conventions.js';
 import { MAX_STATEMENT_LINE_CENTS } from '../statementLimits.js';
 import { formatNumber } from '../text.js';
 
 // Spreadsheets export floating-point noise such as 5927.599999999999.
 const CENT_TOLERANCE = 0.001;
-const DEBIT_PATTERN = /^(d|dr|debit)$/i;
-const CREDIT_PATTERN = /^(c|cr|credit)$/i;
+const LABELS_BY_SIDE = { debit: ['d', 'dr', 'db', 'debit'], credit: ['c', 'cr', 'credit'] };
+
+/** Returns 'debit' or 'credit' if a Dr/Cr or Type column names the record's side, or else undefined. */
+function findSide({ direction, transactionType }) {
+  const label = createComparisonKey(direction || transactionType);
+  return Object.keys(LABELS_BY_SIDE).find((side) => LABELS_BY_SIDE[side].includes(label));
+}
 
 /** Returns `{ cents }`, or `{ problem }` to complete the sentence "The amount … ". */
 function parseCents(text, separators) {
@@ -32,14 +37,17 @@ function parseCents(text, separators) {
 /** Returns a charge as positive cents, and a credit as negative cents. */
 function readSignedCents(record, { field, text }, { separators, reportError }) {
   const { cents = 0, problem } = parseCents(text, separators);
-  const isNegativeWithSide = cents < 0 && (field !== 'amount' || DEBIT_PATTERN.test(record.direction));
+  const side = findSide(record);
+  const isNegativeWithSide = cents < 0 && (field !== 'amount' || side === 'debit');
   if (problem) {
     reportError(record, `The amount ${quoteCellText(text)} ${problem}`);
   } else if (record.kind === 'line' && isNegativeWithSide) {
     const advice = 'Write it without a sign, as a debit for a charge or a credit for a refund.';
     reportError(record, `The negative amount ${quoteCellText(text)} is ambiguous as a debit or credit. ${advice}`);
+  } else if (record.kind === 'line' && field === 'amount' && record.direction && !side) {
+    reportError(record, `${quoteCellText(record.direction)} is neither a debit nor a credit. Write Dr or Cr.`);
   }
-  const isMarkedAsCredit = field === 'amount' && cents > 0 && CREDIT_PATTERN.test(record.direction);
+  const isMarkedAsCredit = field === 'amount' && cents > 0 && side === 'credit';
   return field === 'credit' || isMarkedAsCredit ? -cents : cents;
 }
 

@@ -10,7 +10,8 @@ const COLUMN_NAMES_BY_FIELD = {
   amount: ['amount', 'amt', 'line amount', 'total amount', 'line total', 'total', 'net amount', 'cost', 'value'],
   debit: ['debit', 'debits', 'debit amount', 'dr'],
   credit: ['credit', 'credits', 'credit amount', 'cr'],
-  direction: ['debit credit', 'credit debit', 'dr cr', 'cr dr', 'd c', 'type', 'transaction type'],
+  direction: ['debit credit', 'credit debit', 'dr cr', 'cr dr', 'd c'],
+  transactionType: ['type', 'transaction type'],
   currency: ['currency', 'currency code', 'ccy'],
 };
 

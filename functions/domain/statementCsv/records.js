@@ -25,7 +25,7 @@ function createRecord({ rowNumber, cells }, header) {
     description: getText('description'),
     vendor: getText('vendor'),
     direction: getText('direction'),
-    currency: getText('currency'),
+    transactionType: getText('transactionType'),
     amountCells: amountCells.filter(({ text }) => !isBlankAmount(text)),
   };
 }
