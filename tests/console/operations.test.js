@@ -93,7 +93,7 @@ describe('the six staff jobs, as the client reads their results', () => {
     ]);
   });
 
-  it('posts a statement from a CSV file with the total that the preview showed', async () => {
+  it('posts a statement with the lines of a Windows-1252 CSV file', async () => {
     const { owner, aircraft } = await createOwnerWithAircraft();
     const month = getRelativeDate(-70).slice(0, 7);
     const csvText = [
@@ -104,7 +104,7 @@ describe('the six staff jobs, as the client reads their results', () => {
     const driver = await openAsStaff(`/aircraft/${owner.userId}/${aircraft.id}`);
 
     await driver.pressButton('Post statement');
-    await driver.chooseFile({ name: 'ledger.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText) });
+    await driver.chooseFile({ name: 'ledger.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText, 'latin1') });
     await driver.getField('Month').selectOption(month);
     await driver.waitForText('Total $4,727.60');
     await driver.submitDialog('Sign and post');

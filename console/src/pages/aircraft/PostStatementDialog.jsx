@@ -15,6 +15,7 @@ import FileField from '../../forms/FileField';
 import FormDialog from '../../forms/FormDialog';
 import { useMountTime } from '../../hooks/useCurrentTime';
 import { useNewId } from '../../hooks/useNewId';
+import { decodeText } from '../../utils/decodeText';
 import { DEFAULT_CURRENCY } from '../../utils/formValues';
 
 const MONTH_OPTION_COUNT = 36;
@@ -40,10 +41,10 @@ function CsvFields() {
   const { setValue } = useFormContext();
   const { errors } = useFormState();
   const [month, currency] = useWatch({ name: ['month', 'currency'] });
-  const [csvText, setCsvText] = useState(null);
+  const [csv, setCsv] = useState(null);
   const result = useMemo(
-    () => (csvText === null ? { lines: [], errors: [] } : parseStatementCsv(csvText, { month, currency })),
-    [csvText, month, currency],
+    () => (csv === null ? { lines: [], errors: [] } : parseStatementCsv(csv.text, { month, currency })),
+    [csv, month, currency],
   );
 
   useEffect(() => {
@@ -56,9 +57,12 @@ function CsvFields() {
         name="file"
         label="Drop the month’s CSV here"
         maxByteCount={MAX_STATEMENT_CSV_BYTE_COUNT}
-        onSelect={async (file) => setCsvText(await file.text())}
+        onSelect={async (file) => setCsv(decodeText(new Uint8Array(await file.arrayBuffer())))}
       />
-      {errors.lines && csvText === null && <Notice tone="danger">Add a CSV file first.</Notice>}
+      {errors.lines && csv === null && <Notice tone="danger">Add a CSV file first.</Notice>}
+      {csv?.isEncodingAssumed && (
+        <Notice tone="accent">If any letters look wrong below, save the file as CSV UTF-8 and add it again.</Notice>
+      )}
       {result.errors.length > 0 && <StatementErrors errors={result.errors} />}
       {result.lines.length > 0 && <StatementPreview lines={result.lines} currency={currency} />}
     </>
