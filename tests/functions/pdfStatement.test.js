@@ -89,6 +89,12 @@ describe('the text of a statement', () => {
     expect(await extractPdfText(bytes)).toContain(description);
   });
 
+  it('prints a line whose vendor has no printable character', async () => {
+    const { bytes } = await renderFuelStatement([createLine({ vendor: '\uF8FF' })]);
+
+    expect(await extractPdfText(bytes)).toContain('Zürich, 1,140 gal $10,032.15');
+  });
+
   it('keeps a description with 99 line breaks on one page', async () => {
     const { pageCount } = await renderFuelStatement([createLine({ description: 'a\n'.repeat(99) })]);
 

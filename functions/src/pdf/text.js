@@ -23,7 +23,7 @@ function replaceUnprintableCharacters(text, { shouldKeepLineBreaks }) {
 // pdfkit shapes each distinct word once, at over ten times the cost of drawing it, and most numbers in a ledger are
 // distinct. Pairs of digits repeat, and digits have no kerning, so the runs print the same as the whole text.
 function splitIntoRuns(text, { shouldSplitNumbers }) {
-  return shouldSplitNumbers ? text.match(/\D*\d{1,2}|\D+/g) : [text];
+  return shouldSplitNumbers && text !== '' ? text.match(/\D*\d{1,2}|\D+/g) : [text];
 }
 
 function layOutParagraph(document, paragraph, width) {
