@@ -1,39 +1,12 @@
 import { IoShieldCheckmarkOutline } from 'react-icons/io5';
 
+import { OPERATION_LABELS } from './operationLabels';
 import AccountLink from '../../components/AccountLink';
 import Chip from '../../components/Chip';
 import InstantText from '../../components/InstantText';
 import QueryTable from '../../components/QueryTable';
 import { queryAuditEvents } from '../../data/queries';
 import { useRecord } from '../../data/useRecords';
-
-const OPERATION_LABELS = {
-  adjustCardHours: 'Adjust card hours',
-  cancelFlight: 'Cancel a flight',
-  completeFlight: 'Complete a flight',
-  confirmFlight: 'Confirm a flight',
-  createAccount: 'Create an account',
-  createStaffBooking: 'Enter a phone booking',
-  declineFlightRequest: 'Decline a request',
-  deleteAccount: 'Delete an account',
-  deleteMaintenanceWindow: 'Remove maintenance',
-  issueQuote: 'Issue a quote',
-  markClientMessagesRead: 'Read messages',
-  openFile: 'Open a file',
-  postStatement: 'Post a statement',
-  publishEmptyLeg: 'Publish an empty leg',
-  recordPayment: 'Settle a transfer',
-  revealPassengerId: 'Reveal an ID number',
-  saveAircraft: 'Save an aircraft',
-  saveCardPlan: 'Save a plan',
-  saveMaintenanceWindow: 'Schedule maintenance',
-  sendStaffMessage: 'Send a message',
-  updateAccount: 'Update an account',
-  uploadClientDocument: 'Add a document',
-  uploadFile: 'Upload a file',
-  withdrawEmptyLeg: 'Withdraw an empty leg',
-  withdrawQuote: 'Withdraw a quote',
-};
 
 /** An audit event holds no personal data, so the name comes from the account. */
 function EventAccount({ userId }) {
