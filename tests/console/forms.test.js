@@ -17,6 +17,15 @@ async function openFilledQuoteForm(client) {
   return { driver, request };
 }
 
+/** Presses a submit button, and drops the response once the server has run `operationName`. */
+async function submitWithLostResponse(driver, buttonName, operationName) {
+  await driver.page.route(`**/${operationName}`, (route) => route.fetch({ timeout: 0 }).then(() => route.abort()), {
+    times: 1,
+  });
+  await driver.pressButton(buttonName);
+  await driver.waitForText('That didn’t go through');
+}
+
 describe('a console form', () => {
   it('says why an action was refused, and keeps its values', async () => {
     const client = await createAccount();
@@ -34,13 +43,33 @@ describe('a console form', () => {
   it('creates one record when it is sent again after a lost response', async () => {
     const client = await createAccount();
     const { driver } = await openFilledQuoteForm(client);
-    await driver.page.route('**/issueQuote', (route) => route.fetch().then(() => route.abort()), { times: 1 });
 
-    await driver.pressButton('Send quote');
-    await driver.waitForText('That didn’t go through');
+    await submitWithLostResponse(driver, 'Send quote', 'issueQuote');
     await driver.submitDialog('Send quote');
 
     expect(await fetchUserRecords(client, 'quotes')).toHaveLength(1);
+  });
+
+  it('warns when it is edited and sent again after a lost response', async () => {
+    const { driver } = await openFilledQuoteForm(await createAccount());
+    await submitWithLostResponse(driver, 'Send quote', 'issueQuote');
+
+    await driver.fillFields({ Seats: '8' });
+    await driver.submitDialog('Send quote');
+
+    expect(await driver.page.getByRole('alert').innerText()).toContain('Your earlier attempt may have been saved');
+  });
+
+  it('delivers a reply that is edited after a lost response', async () => {
+    const client = await createAccount();
+    const driver = await openAsStaff(`/inbox/${client.userId}`);
+    await driver.fillFields({ Reply: 'Departure is at 9.' });
+    await submitWithLostResponse(driver, 'Send', 'sendStaffMessage');
+
+    await driver.fillFields({ Reply: 'Departure is at 10.' });
+    await driver.pressButton('Send');
+
+    expect(await driver.page.getByRole('log').getByText('Departure is').nth(1).innerText()).toBe('Departure is at 10.');
   });
 
   it('keeps card hours that staff typed when the flight time changes', async () => {

@@ -4,12 +4,14 @@ import { FormProvider } from 'react-hook-form';
 
 import { CloseDialogContext } from './DialogButton';
 import DiscardPrompt from './DiscardPrompt';
+import { useOperationCall } from './useOperationCall';
 import { useSchemaForm } from './useSchemaForm';
 import { useUnsavedGuard } from './useUnsavedGuard';
 import Notice from '../components/Notice';
 import { ClientContext } from '../data/contexts';
-import { callOperation } from '../data/firebaseClient';
-import { showSuccess } from '../utils/toasts';
+import { showSuccess, showWarning } from '../utils/toasts';
+
+const UNCERTAIN_RESULT_TEXT = 'Your earlier attempt may have been saved in place of this one. Check the saved values.';
 
 /**
  * The form for one staff `operation`, inside a DialogButton. `onBeforeCall(client, values)` runs once the values are
@@ -31,14 +33,19 @@ export default function FormDialog({
 }) {
   const client = use(ClientContext);
   const closeDialog = use(CloseDialogContext);
+  const sendInput = useOperationCall(operation);
   const [isCloseRequested, setIsCloseRequested] = useState(false);
   const { form, submitForm, isDirty, isSubmitting, failureText } = useSchemaForm({
     schema,
     defaultValues,
     async onSubmit(input, { getValues }) {
       await onBeforeCall?.(client, getValues());
-      await callOperation(client, operation, input);
-      showSuccess(successText);
+      const { isResultCertain } = await sendInput(input);
+      if (isResultCertain) {
+        showSuccess(successText);
+      } else {
+        showWarning(UNCERTAIN_RESULT_TEXT);
+      }
       closeDialog();
       onSuccess?.(input);
     },

@@ -37,10 +37,14 @@ export default function ReplyForm({ userId, onSent }) {
   const blocker = useUnsavedGuard(isDirty);
   const errorText = failureText ?? (form.formState.errors.attachmentName && 'That file’s name is too long.');
 
+  // A stored message or file never changes, so a reply that is edited after a failed attempt needs another ID.
+  function renewMessageId() {
+    form.setValue('messageId', crypto.randomUUID());
+  }
+
   function selectFile(selectedFile) {
     setFile(selectedFile);
-    // A stored file never changes, so another file needs another key.
-    form.setValue('messageId', crypto.randomUUID());
+    renewMessageId();
     form.setValue('attachmentName', selectedFile?.name ?? null, { shouldDirty: true });
     form.clearErrors();
     resetPickerRef.current();
@@ -86,6 +90,7 @@ export default function ReplyForm({ userId, onSent }) {
             minRows={1}
             flex={1}
             readOnly={isSubmitting}
+            onInput={renewMessageId}
             onKeyDown={getHotkeyHandler([['mod+Enter', submitForm]])}
           />
           <Button type="submit" loading={isSubmitting}>
