@@ -85,6 +85,19 @@ describe('a console form', () => {
     expect(await fetchUserRecords(member, 'quotes')).toMatchObject([{ cardHours: 4.05 }]);
   });
 
+  it('does not choose an account from the results of an earlier search text', async () => {
+    const client = await createAccount();
+    const driver = await openAsStaff('/requests');
+    await driver.pressButton('Phone booking');
+    await driver.fillFields({ Client: client.email });
+    await driver.page.getByRole('option', { name: client.email }).waitFor();
+
+    await driver.fillFields({ Client: 'unknown@example.org' });
+    await driver.page.keyboard.press('Enter');
+
+    expect(await driver.getField('Client').inputValue()).toBe('unknown@example.org');
+  });
+
   it('shows the domain’s error for a missing concierge', async () => {
     const driver = await openAsStaff('/accounts');
 
