@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { PAGE_SIZE } from '../../console/src/data/queries';
 import { createAccount } from '../support/accountBuilders';
-import { buildLegInput, callAs, createRequest } from '../support/bookingBuilders';
+import { buildLegInput, callAs, createFlight, createRequest } from '../support/bookingBuilders';
 import { createClientMessage, setUpConsole } from '../support/consoleBrowser';
 import { createMember, createOwnerWithAircraft } from '../support/featureBuilders';
 import { fetchUserRecords } from '../support/server';
@@ -24,6 +24,12 @@ async function submitWithLostResponse(driver, buttonName, operationName) {
   });
   await driver.pressButton(buttonName);
   await driver.waitForText('That didn’t go through');
+}
+
+async function expectFieldErrors({ dialog }, expectedMessages) {
+  const errors = dialog.locator('.mantine-InputWrapper-error');
+  await errors.nth(expectedMessages.length - 1).waitFor();
+  expect(await errors.allInnerTexts()).toEqual(expectedMessages);
 }
 
 describe('a console form', () => {
@@ -106,6 +112,37 @@ describe('a console form', () => {
     await driver.pressButton('Create account');
 
     expect(await driver.dialog.getByRole('alert').innerText()).toBe('Assign a concierge.');
+  });
+
+  it('shows an error for a cleared concierge', async () => {
+    const driver = await openAsStaff(`/accounts/${(await createAccount()).userId}`);
+
+    await driver.pressButton('Edit');
+    await driver.fillFields({ 'Concierge name': '', 'Concierge phone': '' });
+    await driver.pressButton('Save changes');
+
+    await expectFieldErrors(driver, ['Enter the concierge’s name.', 'Enter a phone number, such as +1 212 555 0140.']);
+  });
+
+  it('shows an error for each cleared number of a flight', async () => {
+    const flight = await createFlight(await createAccount());
+    const driver = await openAsStaff(`/flights/${flight.userId}/${flight.id}`);
+
+    await driver.pressButton('Update');
+    await driver.fillFields({ Seats: '', 'Flight minutes': '' });
+    await driver.pressButton('Save changes');
+
+    await expectFieldErrors(driver, ['Enter the number of seats.', 'Enter the minutes.']);
+  });
+
+  it('shows the error of one item in a list of amenities', async () => {
+    const { driver } = await openFilledQuoteForm(await createAccount());
+
+    await driver.fillFields({ Amenities: 'x'.repeat(201) });
+    await driver.page.keyboard.press('Enter');
+    await driver.pressButton('Send quote');
+
+    await expectFieldErrors(driver, ['Use at most 200 characters.']);
   });
 
   it('lists a CSV file’s errors by row, and posts nothing', async () => {

@@ -55,7 +55,7 @@ export function EditAccountDialog({ account: { id: userId, roles, concierge } })
       title="Roles and concierge"
       description="Changes reach their app at once."
       operation="updateAccount"
-      schema={z.preprocess(pickChanges, allowBlankConcierge(accountUpdateSchema))}
+      schema={z.preprocess(pickChanges, accountUpdateSchema)}
       defaultValues={initialValues}
       submitLabel="Save changes"
       successText="Account updated."

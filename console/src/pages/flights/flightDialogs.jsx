@@ -1,4 +1,10 @@
-import { flightCancellationSchema, flightCompletionSchema, flightUpdateSchema } from '@aurelane/domain/flight';
+import {
+  flightCancellationSchema,
+  flightCompletionSchema,
+  flightMinutesSchema,
+  flightUpdateSchema,
+  seatsSchema,
+} from '@aurelane/domain/flight';
 import { formatHours } from '@aurelane/domain/hours';
 import { formatRoute } from '@aurelane/domain/legFormat';
 import { useState } from 'react';
@@ -9,6 +15,12 @@ import { FieldRow, FieldSection, LocalTimeField, MultilineField, NumberField, Te
 import FormDialog from '../../forms/FormDialog';
 import { pickChangedValues } from '../../utils/formValues';
 import { allowBlankFbos, CrewFields, FboFields, getFboValues } from '../trips/dispatchFields';
+
+// A cleared number field is null, which the server would read as unchanged.
+const requiredNumbersSchema = z.looseObject({
+  seats: seatsSchema.optional(),
+  legs: z.array(z.looseObject({ flightMinutes: flightMinutesSchema.optional() })),
+});
 
 function buildUpdateFormProps({ userId, id: flightId, tailNumber, aircraftType, seats, crew, legs }) {
   const initialValues = { tailNumber, aircraftType, seats, crew };
@@ -24,7 +36,7 @@ function buildUpdateFormProps({ userId, id: flightId, tailNumber, aircraftType, 
     legs: values.legs.map((leg, legIndex) => pickChangedValues(leg, initialLegs[legIndex])),
   });
   return {
-    schema: z.preprocess(pickChanges, allowBlankFbos(flightUpdateSchema)),
+    schema: z.preprocess(pickChanges, requiredNumbersSchema.pipe(allowBlankFbos(flightUpdateSchema))),
     defaultValues: { ...initialValues, legs: initialLegs },
   };
 }
