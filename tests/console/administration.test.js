@@ -74,7 +74,7 @@ describe('files in the console', () => {
     ]);
   });
 
-  it('refuses an attachment of an unsupported type, then sends its replacement', async () => {
+  it('sends the replacement of an unsupported attachment', async () => {
     const client = await createAccount();
     const pdfBytes = await createSamplePdf('Menu');
     const driver = await openAsStaff(`/inbox/${client.userId}`);

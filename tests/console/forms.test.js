@@ -5,7 +5,7 @@ import { createAccount } from '../support/accountBuilders';
 import { buildLegInput, callAs, createFlight, createRequest } from '../support/bookingBuilders';
 import { createClientMessage, setUpConsole } from '../support/consoleBrowser';
 import { createMember, createOwnerWithAircraft } from '../support/featureBuilders';
-import { fetchUserRecords } from '../support/server';
+import { fetchUserRecords, writeDocument } from '../support/server';
 
 const { openAsStaff } = setUpConsole();
 
@@ -33,7 +33,7 @@ async function expectFieldErrors({ dialog }, expectedMessages) {
 }
 
 describe('a console form', () => {
-  it('says why an action was refused, and keeps its values', async () => {
+  it('shows the reason for a refusal beside the values entered', async () => {
     const client = await createAccount();
     const { driver, request } = await openFilledQuoteForm(client);
     await callAs(client, 'cancelFlightRequest', { requestId: request.id });
@@ -145,7 +145,7 @@ describe('a console form', () => {
     await expectFieldErrors(driver, ['Use at most 200 characters.']);
   });
 
-  it('lists a CSV file’s errors by row, and posts nothing', async () => {
+  it('refuses a CSV file with a list of its errors by row', async () => {
     const { owner, aircraft } = await createOwnerWithAircraft();
     const csvText = 'category,description,amount\nFuel,Uplift,see invoice\nCrew,Hotels,250.00\nHangar,Rent,unknown';
     const driver = await openAsStaff(`/aircraft/${owner.userId}/${aircraft.id}`);
@@ -164,21 +164,30 @@ describe('a console form', () => {
     expect(await fetchUserRecords(owner, 'statements')).toEqual([]);
   });
 
-  it('works by keyboard, asks before it discards input, and returns the focus', async () => {
+  it('chooses the first matching airport on Enter', async () => {
     const driver = await openAsStaff('/empty-legs');
+    await driver.pressButton('Publish empty leg');
+
+    await driver.fillFields({ From: 'teb' });
+    await driver.page.getByRole('option', { name: 'Teterboro', selected: true }).waitFor();
+    await driver.page.keyboard.press('Enter');
+
+    expect(await driver.getField('From').inputValue()).toBe('TEB · Teterboro');
+  });
+
+  it('returns the focus to its button when its input is discarded by keyboard', async () => {
+    const driver = await openAsStaff('/accounts');
     const { page } = driver;
 
-    await page.getByRole('button', { name: 'Publish empty leg' }).press('Enter');
-    await driver.getField('From').and(page.locator(':focus')).pressSequentially('teb');
-    await page.keyboard.press('Enter');
-    expect(await driver.getField('From').inputValue()).toContain('Teterboro');
+    await page.getByRole('button', { name: 'New account' }).press('Enter');
+    await driver.getField('Full name').and(page.locator(':focus')).pressSequentially('Amara');
     await page.keyboard.press('Escape');
     await driver.waitForText('Discard what you entered?');
     await page.keyboard.press('Tab');
     await page.keyboard.press('Enter');
 
     await driver.dialog.waitFor({ state: 'detached' });
-    expect(await page.locator(':focus').innerText()).toBe('Publish empty leg');
+    expect(await page.locator(':focus').innerText()).toBe('New account');
   });
 });
 
@@ -201,23 +210,26 @@ describe('a console page', () => {
     const driver = await openAsStaff('/requests');
     await driver.waitForText(/^(Waiting|The queue is clear)$/);
 
-    await createRequest(client, { legs: [buildLegInput('KTEB', 'KBOS', 1)] });
+    const request = await createRequest(client, { legs: [buildLegInput('KTEB', 'KBOS', 1)] });
+    // Other test files fill the queue too, so only the earliest departure is certain to be on the first page.
+    await writeDocument(`users/${client.userId}/flightRequests/${request.id}`, { departAt: Date.UTC(2000, 0, 1) });
 
-    expect(await (await driver.findRow(client.name)).innerText()).toMatch(/TEB → BOS.*Needs a quote.*Just in/s);
+    expect(await driver.getRow(client.name).innerText()).toMatch(/TEB → BOS.*Needs a quote.*Just in/s);
   });
 
-  it('shows an error, not an empty list, with no connection, and recovers', async () => {
+  it('shows a connection error in place of a list until it is online again', async () => {
     const driver = await openAsStaff(`/accounts/${(await createAccount()).userId}`);
+    const { page } = driver;
     await driver.waitForText('Nothing yet');
 
-    await driver.page.route('**/*', (route) => route.abort());
-    await driver.page.getByRole('tab', { name: 'Documents' }).click();
+    // Without the browser's connectivity events, Firestore retries with a random backoff of up to a minute.
+    await page.route('**/*', (route) => route.abort());
+    await page.evaluate('dispatchEvent(new Event("offline"))');
+    await page.getByRole('tab', { name: 'Documents' }).click();
+    expect(await page.getByRole('tabpanel').getByRole('alert').innerText()).toContain('can’t be reached');
 
-    expect(await driver.page.getByRole('tabpanel').getByRole('alert').innerText()).toContain('can’t be reached');
-    await driver.page.route(
-      (url) => url.hostname === '127.0.0.1',
-      (route) => route.continue(),
-    );
+    await page.unroute('**/*');
+    await page.evaluate('dispatchEvent(new Event("online"))');
     await driver.waitForText('Upload a contract');
   });
 
