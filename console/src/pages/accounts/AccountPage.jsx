@@ -19,7 +19,8 @@ import ViewTabs from '../../components/ViewTabs';
 import { queryAccountRequests } from '../../data/queries';
 import DialogButton from '../../forms/DialogButton';
 import { formatRoles } from '../../utils/labels';
-import AccountCard, { CardUsageTable } from '../cards/AccountCard';
+import AccountCard from '../cards/AccountCard';
+import CardUsageTable from '../cards/CardUsageTable';
 import { getRequestPath, REQUEST_KIND_COLUMN, REQUEST_STATUS_COLUMN } from '../requests/requestColumns';
 import { DEPARTURE_COLUMN, ROUTE_COLUMN } from '../trips/tripColumns';
 

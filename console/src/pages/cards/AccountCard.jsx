@@ -1,25 +1,13 @@
-import { formatFullDate } from '@aurelane/domain/dateFormat';
-import { formatHours, formatSignedHours } from '@aurelane/domain/hours';
 import { cardAdjustmentSchema } from '@aurelane/domain/jetCard';
-import { IoCardOutline } from 'react-icons/io5';
 
 import CardPanel from './CardPanel';
-import QueryTable from '../../components/QueryTable';
 import { QueryResult } from '../../components/states';
-import Summary from '../../components/Summary';
-import { queryActiveCard, queryCardUsage } from '../../data/queries';
+import { queryActiveCard } from '../../data/queries';
 import { useFirstRecord } from '../../data/useRecords';
 import DialogButton from '../../forms/DialogButton';
 import { NumberField, TextField } from '../../forms/fields';
 import FormDialog from '../../forms/FormDialog';
 import { useNewId } from '../../hooks/useNewId';
-
-const USAGE_COLUMNS = [
-  { header: 'Entry', renderCell: (entry) => <Summary title={entry.title} detail={entry.detail} /> },
-  { header: 'Date', renderCell: (entry) => formatFullDate(entry.date) },
-  { header: 'Hours', isNumeric: true, renderCell: (entry) => formatSignedHours(entry.hours) },
-  { header: 'Balance', isNumeric: true, renderCell: (entry) => formatHours(entry.balanceHours) },
-];
 
 function AdjustHoursDialog({ userId }) {
   return (
@@ -41,16 +29,6 @@ function AdjustHoursDialog({ userId }) {
       />
       <TextField name="reason" label="Reason" description="The member reads this in their usage history." />
     </FormDialog>
-  );
-}
-
-export function CardUsageTable({ userId }) {
-  return (
-    <QueryTable
-      query={queryCardUsage(userId)}
-      columns={USAGE_COLUMNS}
-      empty={{ icon: IoCardOutline, text: 'Members buy a jet card in the app.' }}
-    />
   );
 }
 

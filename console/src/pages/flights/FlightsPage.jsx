@@ -1,5 +1,3 @@
-import { countMissingNames } from '@aurelane/domain/passengerReadiness';
-import { formatCount } from '@aurelane/domain/text';
 import { Group } from '@mantine/core';
 import { IoAirplaneOutline } from 'react-icons/io5';
 
@@ -10,17 +8,15 @@ import QueryTable from '../../components/QueryTable';
 import Summary from '../../components/Summary';
 import ViewTabs from '../../components/ViewTabs';
 import { queryFlights } from '../../data/queries';
+import MissingNamesChip from '../trips/MissingNamesChip';
 import { CLIENT_COLUMN, DEPARTURE_COLUMN, ROUTE_COLUMN } from '../trips/tripColumns';
 
 function ManifestSummary({ flight }) {
-  const missingNameCount = countMissingNames(flight);
   const isOpen = flight.status === 'confirmed';
   return (
     <Group gap="xs">
       {flight.paxCount}
-      {isOpen && missingNameCount > 0 && (
-        <Chip tone="accent" label={`${formatCount(missingNameCount, 'name')} missing`} />
-      )}
+      {isOpen && <MissingNamesChip trip={flight} />}
       {isOpen && flight.passengersChangedAt && <Chip tone="info" label="Changed by the client" />}
     </Group>
   );

@@ -1,11 +1,12 @@
 import { formatFullDate } from '@aurelane/domain/dateFormat';
 import { formatMaskedId, ID_TYPE_LABELS } from '@aurelane/domain/passenger';
-import { countMissingNames, findReadinessIssue } from '@aurelane/domain/passengerReadiness';
+import { findReadinessIssue } from '@aurelane/domain/passengerReadiness';
 import { formatCount, joinDetails } from '@aurelane/domain/text';
 import { ActionIcon, Group, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { IoEyeOffOutline, IoEyeOutline } from 'react-icons/io5';
 
+import MissingNamesChip from './MissingNamesChip';
 import Chip from '../../components/Chip';
 import DataTable from '../../components/DataTable';
 import FileButton from '../../components/FileButton';
@@ -101,12 +102,8 @@ function PassengerTable({ trip }) {
 
 /** `trip` is a request or a flight. */
 export default function ManifestPanel({ trip }) {
-  const missingNameCount = countMissingNames(trip);
   return (
-    <Panel
-      title={formatCount(trip.paxCount, 'passenger')}
-      action={missingNameCount > 0 && <Chip tone="accent" label={`${formatCount(missingNameCount, 'name')} missing`} />}
-    >
+    <Panel title={formatCount(trip.paxCount, 'passenger')} action={<MissingNamesChip trip={trip} />}>
       {trip.passengerIds.length > 0 ? <PassengerTable trip={trip} /> : NO_NAMES_STATE}
     </Panel>
   );
