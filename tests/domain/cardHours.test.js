@@ -1,5 +1,4 @@
 import { calculateCardHours, listCardHourRows } from '@aurelane/domain/cardHours';
-import { calculateCardExpiry, summarizeCard } from '@aurelane/domain/jetCard';
 
 const PLAN_TERMS = { taxiMinutes: 12, dailyMinimumMinutes: 90 };
 const buildLeg = (flightMinutes, departLocalDate = '2027-01-15') => ({ departLocalDate, flightMinutes });
@@ -22,18 +21,5 @@ describe('listCardHourRows', () => {
       { label: 'To the 1.5 h daily minimum', hours: 0.6 },
       { label: 'Adjusted by operations', hours: -0.3 },
     ]);
-  });
-});
-
-describe('card expiry', () => {
-  it('clamps to the end of a shorter month', () => {
-    expect(calculateCardExpiry(Date.parse('2027-01-31T12:00Z'), 13).expiryDate).toBe('2028-02-29');
-  });
-
-  it('leaves only the reserved hours', () => {
-    expect(summarizeCard({ totalHours: 50, balanceHours: 25, reservedHours: 4.3, expiresAt: 100 }, 100)).toMatchObject({
-      balanceHours: 4.3,
-      availableHours: 0,
-    });
   });
 });

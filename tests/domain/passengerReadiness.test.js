@@ -17,7 +17,7 @@ describe('findReadinessIssue', () => {
     ['a passport a day short of six months', { idExpiry: '2027-09-15' }, OVERNIGHT_LEG, 'passport-validity'],
     ['a passport with six months left', { idExpiry: '2027-09-16' }, OVERNIGHT_LEG, undefined],
     ['no scan', { hasScan: false }, DOMESTIC_LEG, 'no-scan'],
-  ])('judges %s', (_, overrides, leg, expectedCode) => {
+  ])('classifies %s', (_, overrides, leg, expectedCode) => {
     const passenger = { idType: 'passport', idExpiry: '2035-01-01', hasScan: true, ...overrides };
 
     expect(findReadinessIssue(passenger, [leg])?.code).toBe(expectedCode);

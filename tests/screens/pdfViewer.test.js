@@ -132,7 +132,7 @@ describe('PdfViewer failures', () => {
     await expectVisiblePage(6);
   });
 
-  it('waits for Retry after three kills in a row, and keeps the page number', async () => {
+  it('returns to the same page on Retry after three terminations in a row', async () => {
     await openPdfViewer();
     await pressButton('Go to page 3');
 

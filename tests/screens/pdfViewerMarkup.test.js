@@ -95,7 +95,7 @@ describe('PdfViewer notes', () => {
     await expectSavedMarks(saveMarkup, [{ type: 'note', point: [0.5, 0.5], text: 'Ask about taxi time' }]);
   });
 
-  it('keeps an overlong note open, and names the limit', async () => {
+  it('keeps an overlong note open with its error', async () => {
     await openWithMarks([NOTE]);
     await pressButton('Note: Check the rate');
 

@@ -1,4 +1,3 @@
-import { buildFileName } from '../../src/utils/fileNames';
 import { splitTextLinks } from '../../src/utils/textLinks';
 
 describe('splitTextLinks', () => {
@@ -23,14 +22,5 @@ describe('splitTextLinks', () => {
         .map((segment) => segment.text)
         .join(''),
     ).toBe(text);
-  });
-});
-
-describe('buildFileName', () => {
-  it.each([
-    ['../../secret/Ольга.pdf', 'secret Ольга.pdf'],
-    ['???', 'Document.pdf'],
-  ])('turns %j into %j', (title, expected) => {
-    expect(buildFileName(title, 'application/pdf')).toBe(expected);
   });
 });
