@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import PdfViewer from '../../src/screens/pdfViewer/PdfViewer';
 import FakePdfRenderer from '../support/FakePdfRenderer';
@@ -7,6 +7,9 @@ import { requireNative } from '../support/requireNative';
 import { expectText, pressButton } from '../support/userActions';
 
 const { createPdf } = requireNative('./benchmarks/viewer/samplePdfs.mjs');
+
+const ZOOM_SETTLE_MS = 300;
+const MAX_RESPONSE_COUNT = 10;
 
 function terminateRenderer() {
   fireEvent(screen.getByTestId('pdf-renderer', { includeHiddenElements: true }), 'terminate');
@@ -121,6 +124,31 @@ describe('PdfViewer failures', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
     await expectVisiblePage(1);
+  });
+
+  it('stops requesting a failed page that was zoomed while loading', async () => {
+    const pendingResponses = [];
+    function FailingRenderer({ onMessage, ...props }) {
+      function deferFailure(text) {
+        const message = JSON.parse(text);
+        if (message.type === 'response') {
+          pendingResponses.push(() => onMessage(JSON.stringify({ ...message, errorName: 'FormatError' })));
+        } else {
+          onMessage(text);
+        }
+      }
+      return <FakePdfRenderer {...props} onMessage={deferFailure} />;
+    }
+    await renderPdfViewer({ PdfRenderer: FailingRenderer, pageCount: 1 });
+    await screen.findByRole('img', { name: 'Page 1 of 1' });
+    await performGesture('pdf-pinch', [{ scale: 1 }, { scale: 4 }]);
+    await act(() => new Promise((resolve) => setTimeout(resolve, ZOOM_SETTLE_MS)));
+
+    for (let responseCount = 0; responseCount < MAX_RESPONSE_COUNT; responseCount++) {
+      await act(async () => pendingResponses.shift()?.());
+    }
+
+    expect(pendingResponses).toEqual([]);
   });
 
   it('renders further pages after the content process is killed', async () => {

@@ -30,7 +30,9 @@ export default function Pager({
   const [pageStore] = useState(() => createPdfPageStore(client));
   const { pages, detail, loadView } = useStore(pageStore);
   const page = pages[pageNumber];
-  const frame = useMemo(() => getPageFrame(viewport, page), [viewport, page]);
+  // A new frame reloads a zoomed view, so depending on `page` itself would retry a failed page in a loop.
+  const aspectRatio = page?.aspectRatio;
+  const frame = useMemo(() => getPageFrame(viewport, { aspectRatio }), [viewport, aspectRatio]);
   const { zoom, pinchGesture, doubleTapGesture } = useZoom(frame, pageNumber);
   const { scrollPosition, panGesture } = usePagePan({ frame, zoom, pageNumber, pageCount, onSelectPage });
   const zoomedRegion = useZoomedRegion(frame, zoom, pageNumber);
