@@ -7,6 +7,7 @@ body {
   position: sticky;
   top: 0;
   flex: 0 0 220px;
+  min-width: 0;
   height: 100vh;
   padding: 24px 12px 16px;
   border-right: 1px solid var(--color-divider);
