@@ -11,7 +11,7 @@ const quoteTermsSchema = z.object({
   aircraftType: nameSchema.min(1, 'Enter the aircraft type.'),
   aircraftCategory: nameSchema.default(''),
   seats: seatsSchema,
-  amenities: z.array(nameSchema.min(1)).max(8).default([]),
+  amenities: z.array(nameSchema.min(1)).max(8, 'List at most 8 amenities.').default([]),
   priceCents: amountCentsSchema.nullable(),
   currency: currencySchema,
   cardHours: z.number().min(0.01).max(1000).transform(roundHours).nullable().default(null),

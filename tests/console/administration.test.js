@@ -3,17 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@aurelane/domain/duration';
 
 import { createAccount } from '../support/accountBuilders';
-import { callAs, getRelativeDate } from '../support/bookingBuilders';
+import { createMaintenanceWindow, createOwnerWithAircraft } from '../support/aircraftBuilders';
+import { callAs, createEmptyLeg, getRelativeDate } from '../support/bookingBuilders';
+import { createCard, createMember, fetchActiveCard } from '../support/cardBuilders';
 import { setUpConsole } from '../support/consoleBrowser';
-import {
-  createCard,
-  createEmptyLeg,
-  createMaintenanceWindow,
-  createMember,
-  createOwnerWithAircraft,
-  createSamplePdf,
-  fetchActiveCard,
-} from '../support/featureBuilders';
+import { createSamplePdf } from '../support/sampleFiles';
 import { dependencies, fetchDocument, fetchMatchingRecords, fetchUserRecords } from '../support/server';
 
 const { openAsStaff } = setUpConsole();

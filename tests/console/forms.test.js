@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { PAGE_SIZE } from '../../console/src/data/queries';
 import { createAccount } from '../support/accountBuilders';
+import { createOwnerWithAircraft } from '../support/aircraftBuilders';
 import { buildLegInput, callAs, createFlight, createRequest } from '../support/bookingBuilders';
+import { createMember } from '../support/cardBuilders';
 import { createClientMessage, setUpConsole } from '../support/consoleBrowser';
-import { createMember, createOwnerWithAircraft } from '../support/featureBuilders';
-import { fetchUserRecords, writeDocument } from '../support/server';
+import { fetchUserRecords } from '../support/server';
 
 const { openAsStaff } = setUpConsole();
 
@@ -210,9 +211,7 @@ describe('a console page', () => {
     const driver = await openAsStaff('/requests');
     await driver.waitForText(/^(Waiting|The queue is clear)$/);
 
-    const request = await createRequest(client, { legs: [buildLegInput('KTEB', 'KBOS', 1)] });
-    // Other test files fill the queue too, so only the earliest departure is certain to be on the first page.
-    await writeDocument(`users/${client.userId}/flightRequests/${request.id}`, { departAt: Date.UTC(2000, 0, 1) });
+    await createRequest(client, { legs: [buildLegInput('KTEB', 'KBOS', 1)] });
 
     expect(await driver.getRow(client.name).innerText()).toMatch(/TEB → BOS.*Needs a quote.*Just in/s);
   });

@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@aurelane/domain/duration';
 
 import { createAccount } from '../support/accountBuilders';
+import { createOwnerWithAircraft } from '../support/aircraftBuilders';
 import { createAcceptedQuote, createRequest, getRelativeDate } from '../support/bookingBuilders';
+import { createMember } from '../support/cardBuilders';
 import { createClientMessage, fetchOwnRecords, fetchRecordAs, setUpConsole } from '../support/consoleBrowser';
-import { createMember, createOwnerWithAircraft } from '../support/featureBuilders';
 import { fetchMail, fetchMatchingRecords, fetchUserRecords, waitUntil } from '../support/server';
 
 const { openAsStaff } = setUpConsole();
@@ -93,7 +94,7 @@ describe('the six staff jobs, as the client reads their results', () => {
     ]);
   });
 
-  it('posts a statement with the lines of a Windows-1252 CSV file', async () => {
+  it('posts a statement with the lines of a UTF-16 CSV file', async () => {
     const { owner, aircraft } = await createOwnerWithAircraft();
     const month = getRelativeDate(-70).slice(0, 7);
     const csvText = [
@@ -104,7 +105,11 @@ describe('the six staff jobs, as the client reads their results', () => {
     const driver = await openAsStaff(`/aircraft/${owner.userId}/${aircraft.id}`);
 
     await driver.pressButton('Post statement');
-    await driver.chooseFile({ name: 'ledger.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText, 'latin1') });
+    await driver.chooseFile({
+      name: 'ledger.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(`\uFEFF${csvText}`, 'utf16le'),
+    });
     await driver.getField('Month').selectOption(month);
     await driver.waitForText('Total $4,727.60');
     await driver.submitDialog('Sign and post');

@@ -1,13 +1,17 @@
 import { createAccount } from '../support/accountBuilders';
-import { callAsStaff, createFlight, createQuote, createRequest, getRelativeDate } from '../support/bookingBuilders';
-import { setUpConsole } from '../support/consoleBrowser';
+import { createOwnerWithAircraft } from '../support/aircraftBuilders';
 import {
+  buildLegInput,
+  callAsStaff,
   createEmptyLeg,
-  createMember,
-  createOwnerWithAircraft,
-  createPassenger,
-  createScan,
-} from '../support/featureBuilders';
+  createFlight,
+  createQuote,
+  createRequest,
+  getRelativeDate,
+} from '../support/bookingBuilders';
+import { createMember } from '../support/cardBuilders';
+import { setUpConsole } from '../support/consoleBrowser';
+import { createPassenger, createScan } from '../support/passengerBuilders';
 import { fetchMatchingRecords, fetchUserRecords } from '../support/server';
 
 const { openAsStaff } = setUpConsole();
@@ -113,7 +117,9 @@ describe('flights in the console', () => {
 
   it('completes a flight with the minutes flown', async () => {
     const client = await createAccount();
-    const driver = await openFlight(client);
+    const { userId, id: flightId } = await createFlight(client);
+    await callAsStaff('updateFlight', { userId, flightId, legs: [buildLegInput('KTEB', 'KASE', -1)] });
+    const driver = await openAsStaff(`/flights/${userId}/${flightId}`);
 
     await driver.completeDialog('Complete', { 'Minutes flown, TEB → ASE': '238' }, 'Complete flight');
 

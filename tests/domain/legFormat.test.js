@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { formatTerminalTime } from '@aurelane/domain/legFormat';
+
 const SCRIPT = `
   import { formatArrivalTime } from '@aurelane/domain/legFormat';
   import { buildRequestLeg, buildScheduledLegs } from './functions/src/booking/storedLegs.js';
@@ -19,4 +21,20 @@ describe('formatArrivalTime', () => {
       expect(output).toMatch(/^5:40\sAM \+1 GMT\n10:00\sPM −1 HST\n$/);
     },
   );
+});
+
+describe('formatTerminalTime', () => {
+  it.each([
+    ['2027-01-16T09:30', /^9:10\sAM EST$/],
+    ['2027-01-16T00:10', /^11:50\sPM EST on Jan 15$/],
+  ])('for a departure at %s reads %s', (departLocalTime, expectedPattern) => {
+    const leg = {
+      departLocalTime,
+      departAt: Date.parse(`${departLocalTime}-05:00`),
+      departZoneLabel: 'EST',
+      from: { timeZone: 'America/New_York' },
+    };
+
+    expect(formatTerminalTime(leg)).toMatch(expectedPattern);
+  });
 });

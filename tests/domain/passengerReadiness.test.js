@@ -16,9 +16,10 @@ describe('findReadinessIssue', () => {
     ['a licence on an international leg', { idType: 'licence' }, OVERNIGHT_LEG, 'passport-needed'],
     ['a passport a day short of six months', { idExpiry: '2027-09-15' }, OVERNIGHT_LEG, 'passport-validity'],
     ['a passport with six months left', { idExpiry: '2027-09-16' }, OVERNIGHT_LEG, undefined],
-    ['no scan', { hasScan: false }, DOMESTIC_LEG, 'no-scan'],
+    ['no scan', { scans: [] }, DOMESTIC_LEG, 'no-scan'],
   ])('classifies %s', (_, overrides, leg, expectedCode) => {
-    const passenger = { idType: 'passport', idExpiry: '2035-01-01', hasScan: true, ...overrides };
+    const idFields = { idType: 'passport', idExpiry: '2035-01-01', ...overrides };
+    const passenger = { scans: [idFields], ...idFields };
 
     expect(findReadinessIssue(passenger, [leg])?.code).toBe(expectedCode);
   });

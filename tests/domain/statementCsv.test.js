@@ -36,6 +36,14 @@ describe('sample exports', () => {
   });
 });
 
+describe('a file that was saved as Windows-1252', () => {
+  it('is refused at its first accented letter', () => {
+    const bytes = Buffer.from([HEADER, FUEL_ROW, '2026-12-05,Fuel,Zürich,Signature,1.00'].join('\n'), 'latin1');
+
+    expectError(parseRows(bytes.toString()), 3, 'Save it as CSV UTF-8');
+  });
+});
+
 describe('table layout', () => {
   it.each([
     ['tabs', [HEADER.replaceAll(',', '\t'), FUEL_ROW.replaceAll(',', '\t')]],

@@ -17,8 +17,8 @@ const TEXT_BY_REASON = {
   'account-inactive': 'Your account has been disabled.',
   'aircraft-unavailable': ({ kind, startDate, endDate }) =>
     `The aircraft isn’t free. ${SCHEDULE_KINDS[kind].label}: ${formatShortDate(startDate)} to ${formatShortDate(endDate)}.`,
-  'balance-above-total': 'That would take the balance above the card’s total hours.',
   'balance-below-reserved': 'That removes more hours than are available. Hours reserved for trips must stay.',
+  'card-expired': 'This card has expired. Adjust the member’s next card after they renew.',
   'card-expires-before-trip': 'The member’s card expires before this trip. Clear the card hours to invoice it.',
   'concierge-required': 'A client, member or owner needs a concierge.',
   'date-in-past': 'The departure is in the past. Times are local to the airport.',
@@ -30,6 +30,7 @@ const TEXT_BY_REASON = {
   'file-type-unsupported': 'Choose a PDF or a picture (JPEG, PNG, GIF, WebP or HEIF).',
   'file-unreadable': 'That PDF can’t be read. Export it again and choose the new file.',
   'flight-closed': 'This flight has already been completed or cancelled.',
+  'flight-not-departed': 'A leg with minutes has not departed yet. If it left early, update its departure first.',
   'insufficient-card-hours': ({ availableHours }) =>
     `The member has only ${formatHours(availableHours)} available. Clear the card hours to invoice this trip.`,
   'invalid-input': 'The server didn’t accept one of these values. Check them and try again.',
@@ -49,6 +50,7 @@ const TEXT_BY_REASON = {
   'price-required': 'Enter a price.',
   'quote-already-accepted': 'The client has already accepted this quote. Decline the request instead.',
   'quote-expiry-out-of-range': 'The quote must expire in the future, and no later than the departure.',
+  'received-date-out-of-range': 'Choose a day between the start of this transfer and today.',
   'request-already-submitted': 'This booking was already saved with other details. Find it in the queue.',
   'request-status-changed': 'This request has changed since you opened it. Close this form to see its status.',
   'role-required': 'The account lacks the role that this needs. If your own roles changed, sign in again.',

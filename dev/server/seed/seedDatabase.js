@@ -90,6 +90,8 @@ async function seedCharterClient(account) {
       legs: [buildLegInput('KTEB', 'KMDW', -7), buildLegInput('KMDW', 'KTEB', -6, '16:00')],
       aircraft: managedAircraft,
     },
+    // This one has landed, and waits for staff to complete it.
+    { stage: 'confirmed', legs: [buildLegInput('KSFO', 'KVNY', -2)] },
     { stage: 'cancelled', legs: [buildLegInput('KVNY', 'KSUN', -12)] },
     { stage: 'declined', legs: [buildLegInput('KOPF', 'TFFJ', 40)], ageHours: 120 },
     {

@@ -12,6 +12,7 @@ const MAX_ROW_COUNT = 4 * MAX_STATEMENT_LINE_COUNT;
 
 const MAX_MEBIBYTE_COUNT = MAX_STATEMENT_CSV_BYTE_COUNT / 2 ** 20;
 const SIZE_LIMIT_MESSAGE = `The file is larger than ${MAX_MEBIBYTE_COUNT} MiB. Export one month for one aircraft.`;
+const ENCODING_MESSAGE = 'A character here can’t be read, because the file is not UTF-8. Save it as CSV UTF-8.';
 const QUOTE_MESSAGE = 'A quotation mark is not closed. Write a quotation mark inside quoted text twice ("").';
 
 export const LINE_LIMIT_MESSAGE = `A statement can have at most ${formatNumber(MAX_STATEMENT_LINE_COUNT)} lines.`;
@@ -73,6 +74,11 @@ export function readTable(csvText) {
   const rows = parseRows(text, header.delimiter);
   if (rows.length > MAX_ROW_COUNT) {
     return { error: { rowNumber: header.rowNumber + MAX_STATEMENT_LINE_COUNT + 1, message: LINE_LIMIT_MESSAGE } };
+  }
+  // A file in a legacy code page does not name it, so the bytes that became U+FFFD are ambiguous.
+  const undecodedRow = rows.find(({ cells }) => cells.some((cell) => cell.includes('\uFFFD')));
+  if (undecodedRow) {
+    return { error: { rowNumber: undecodedRow.rowNumber, message: ENCODING_MESSAGE } };
   }
   const invalidRow = rows.find(({ hasInvalidQuotes }) => hasInvalidQuotes);
   return invalidRow ? { error: { rowNumber: invalidRow.rowNumber, message: QUOTE_MESSAGE } } : { header, rows };

@@ -15,10 +15,19 @@ import FileField from '../../forms/FileField';
 import FormDialog from '../../forms/FormDialog';
 import { useMountTime } from '../../hooks/useCurrentTime';
 import { useNewId } from '../../hooks/useNewId';
-import { decodeText } from '../../utils/decodeText';
 import { DEFAULT_CURRENCY } from '../../utils/formValues';
 
 const MONTH_OPTION_COUNT = 36;
+
+/** Unlike `file.text()`, FileReader follows a byte order mark, which Excel's "Unicode Text" has. */
+function readFileText(file) {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.onerror = () => reject(reader.error);
+    reader.readAsText(file);
+  });
+}
 
 function listMonthOptions(currentMonth) {
   return Array.from({ length: MONTH_OPTION_COUNT }, (_, index) => {
@@ -41,10 +50,10 @@ function CsvFields() {
   const { setValue } = useFormContext();
   const { errors } = useFormState();
   const [month, currency] = useWatch({ name: ['month', 'currency'] });
-  const [csv, setCsv] = useState(null);
+  const [csvText, setCsvText] = useState(null);
   const result = useMemo(
-    () => (csv === null ? { lines: [], errors: [] } : parseStatementCsv(csv.text, { month, currency })),
-    [csv, month, currency],
+    () => (csvText === null ? { lines: [], errors: [] } : parseStatementCsv(csvText, { month, currency })),
+    [csvText, month, currency],
   );
 
   useEffect(() => {
@@ -57,12 +66,9 @@ function CsvFields() {
         name="file"
         label="Drop the month’s CSV here"
         maxByteCount={MAX_STATEMENT_CSV_BYTE_COUNT}
-        onSelect={async (file) => setCsv(decodeText(new Uint8Array(await file.arrayBuffer())))}
+        onSelect={async (file) => setCsvText(await readFileText(file))}
       />
-      {errors.lines && csv === null && <Notice tone="danger">Add a CSV file first.</Notice>}
-      {csv?.isEncodingAssumed && (
-        <Notice tone="accent">If any letters look wrong below, save the file as CSV UTF-8 and add it again.</Notice>
-      )}
+      {errors.lines && csvText === null && <Notice tone="danger">Add a CSV file first.</Notice>}
       {result.errors.length > 0 && <StatementErrors errors={result.errors} />}
       {result.lines.length > 0 && <StatementPreview lines={result.lines} currency={currency} />}
     </>

@@ -80,7 +80,7 @@ export function CompleteFlightDialog({ flight: { userId, id: flightId, legs, car
   return (
     <FormDialog
       title="Complete flight"
-      description="Enter the minutes flown. A completed flight can’t be changed."
+      description="Enter the minutes flown, or 0 for a leg that was not flown. A completed flight can’t be changed."
       operation="completeFlight"
       schema={flightCompletionSchema}
       defaultValues={{ userId, flightId, actualMinutes: legs.map((leg) => leg.flightMinutes) }}
@@ -95,7 +95,12 @@ export function CompleteFlightDialog({ flight: { userId, id: flightId, legs, car
           data-autofocus
         />
       ))}
-      {cardHours && <Notice>The quoted {formatHours(cardHours)} will be taken from the member’s card.</Notice>}
+      {cardHours && (
+        <Notice>
+          The quoted {formatHours(cardHours)} will be taken from the member’s card. To return some, adjust the hours on
+          their account.
+        </Notice>
+      )}
     </FormDialog>
   );
 }

@@ -1,5 +1,6 @@
 import { formatTripDate } from '@aurelane/domain/dateFormat';
 import { formatMinutes } from '@aurelane/domain/duration';
+import { isLegFlown } from '@aurelane/domain/flight';
 import { formatArrivalTime, formatDepartureTime, formatReplacedTimes } from '@aurelane/domain/legFormat';
 import { formatNumber, joinDetails } from '@aurelane/domain/text';
 import { Box, Divider, Group, Stack, Text } from '@mantine/core';
@@ -59,7 +60,9 @@ function LegRow({ leg }) {
         <Text size="xs" c="dimmed">
           {joinDetails(leg.flightMinutes && formatMinutes(leg.flightMinutes), `${formatNumber(leg.distanceNm)} nm`)}
         </Text>
-        {leg.actualMinutes && <Text size="xs">Flown in {formatMinutes(leg.actualMinutes)}</Text>}
+        {'actualMinutes' in leg && (
+          <Text size="xs">{isLegFlown(leg) ? `Flown in ${formatMinutes(leg.actualMinutes)}` : 'Not flown'}</Text>
+        )}
       </Stack>
       <LegEndpoint
         airport={leg.to}
