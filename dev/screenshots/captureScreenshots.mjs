@@ -1,10 +1,11 @@
-// Usage: npm run screenshots -- [--compact] [SCENE_FILE_NAME...]
+// Usage: npm run screenshots -- [--compact] [--large-text] [SCENE_FILE_NAME...]
 // Captures every screen and state of the browser preview to screenshots/, at 390 × 844 or, with --compact, 320 × 568.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DEVICES, openPhone } from './phone.mjs';
+import { installTextScaling } from './scaleText.mjs';
 import { servePreview } from './servePreview.mjs';
 import { launchChromium } from '../../scripts/launchChromium.mjs';
 import { ROOT_DIRECTORY } from '../server/environment.js';
@@ -22,9 +23,17 @@ async function loadScenes(fileNames) {
 }
 
 await runScript(async (addCleanup) => {
-  const { values, positionals } = parseArgs({ options: { compact: { type: 'boolean' } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { compact: { type: 'boolean' }, 'large-text': { type: 'boolean' } },
+    allowPositionals: true,
+  });
   const deviceName = values.compact ? 'compact' : 'regular';
-  const outputDirectory = path.join(ROOT_DIRECTORY, 'screenshots', deviceName);
+  const initScript = values['large-text'] && installTextScaling;
+  const outputDirectory = path.join(
+    ROOT_DIRECTORY,
+    'screenshots',
+    initScript ? `${deviceName}-large-text` : deviceName,
+  );
   const scenes = await loadScenes(positionals);
   const [url] = await Promise.all([servePreview(), startBackend(addCleanup).then(seedDatabase)]);
   const browser = await launchChromium();
@@ -32,7 +41,7 @@ await runScript(async (addCleanup) => {
 
   const failedSceneNames = [];
   for (const [sceneName, runScene] of scenes) {
-    const phone = await openPhone(browser, { url, device: DEVICES[deviceName], outputDirectory });
+    const phone = await openPhone(browser, { url, device: DEVICES[deviceName], outputDirectory, initScript });
     try {
       await runScene(phone);
     } catch (error) {

@@ -7,7 +7,11 @@ import jestConfig from '../../jest.config.js';
 // would therefore block each other, and time out.
 function startWorkerBackend(addCleanup, workerId) {
   const backend = startServerProcess(process.execPath, ['tests/support/serveBackend.mjs'], {
-    variables: { JEST_WORKER_ID: workerId },
+    variables: {
+      JEST_WORKER_ID: workerId,
+      // In a run of minutes, Java's optimizing compiler and parallel collector cost more CPU time than they save.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+    },
     readyPattern: /^Backend \d is ready/,
     onLine: console.log,
   });

@@ -25,6 +25,7 @@ export async function captureRequestForm(phone) {
   await phone.pressButton(/^Return/);
   await phone.pressButton('Done');
   await phone.fillField('Notes for operations', 'Three sets of skis, and our dog.');
+  await phone.scrollToText('From ·');
   await phone.captureScreen('request-form');
 
   await phone.pressControl('tab', 'Multi-city');
@@ -37,6 +38,9 @@ export async function captureRequests(phone) {
   await phone.signIn(accounts.client);
   await phone.openTab('Trips');
   await phone.captureScreen('trips-flights');
+  await phone.pressButton(/Cancelled/);
+  await phone.captureScreen('flight-cancelled');
+  await phone.pressButton('Back');
   await phone.pressControl('tab', 'Requests');
   await phone.captureScreen('trips-requests');
 

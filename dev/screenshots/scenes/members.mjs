@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@aurelane/domain/duration';
+
 import { TEST_ACCOUNTS } from '../../server/environment.js';
 import { invokeAt } from '../../server/seed/invokeAt.js';
+import { seedAccount } from '../../server/seed/seedAccount.js';
+import { seedCard } from '../../server/seed/seedMembership.js';
 
 const { accounts } = TEST_ACCOUNTS;
 
@@ -71,4 +75,13 @@ export async function captureRenewal(phone) {
   });
   await phone.pressButton('Dismiss');
   await phone.captureScreen('purchase-6-receipt');
+}
+
+export async function captureExpiredCard(phone) {
+  const member = await seedAccount({ ...accounts.member, userId: 'expiredCard', email: 'expired@example.com' });
+  await seedCard(member, { planId: 'light-25', instant: Date.now() - 800 * DAY_MS });
+  await phone.signIn(member);
+  await phone.openTab('Jet Card');
+  await phone.waitForText('purchased');
+  await phone.captureScreen('card-expired');
 }
