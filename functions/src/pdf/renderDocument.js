@@ -5,7 +5,7 @@ import { PDFDocument } from 'pdfkit';
 
 import { drawFullWidthText } from './blocks.js';
 import { drawLetterhead, FIRST_PAGE_CONTENT_TOP } from './letterhead.js';
-import { CONTENT, FONT_PATHS, PAGE, SECTION_GAP, TEXT_STYLES } from './theme.js';
+import { CONTENT, FONTS, PAGE, SECTION_GAP, TEXT_STYLES } from './theme.js';
 
 function createDocument(operator, reference) {
   const document = new PDFDocument({
@@ -22,8 +22,8 @@ function createDocument(operator, reference) {
     displayTitle: true,
     info: { Title: reference, Author: operator.legalName, Creator: OPERATOR_NAME },
   });
-  for (const [fontName, fontPath] of Object.entries(FONT_PATHS)) {
-    document.registerFont(fontName, fontPath);
+  for (const [fontName, font] of Object.entries(FONTS)) {
+    document.registerFont(fontName, font);
   }
   return document;
 }

@@ -1,11 +1,14 @@
 import { createRequire } from 'node:module';
 
+import { openSync } from 'fontkit';
+
 const require = createRequire(import.meta.url);
 
-// pdfkit's built-in fonts drop letters outside Western European alphabets.
-export const FONT_PATHS = {
-  regular: require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf'),
-  semibold: require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf'),
+// pdfkit's built-in fonts drop letters outside Western European alphabets. Documents share the opened fonts, because
+// decoding their tables takes several times as long as rendering a page.
+export const FONTS = {
+  regular: openSync(require.resolve('@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf')),
+  semibold: openSync(require.resolve('@expo-google-fonts/noto-sans/600SemiBold/NotoSans_600SemiBold.ttf')),
 };
 
 export const COLORS = {
