@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 
 import { createPreviewServices } from './createPreviewServices';
 import App from '../../App';
@@ -23,5 +23,8 @@ for (const [weight, fontFile] of Object.entries(FONT_FILES_BY_WEIGHT)) {
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 const services = createPreviewServices();
+
+// react-native-web always reports a scale of 1, and the large-text screenshots need their own.
+Dimensions.get('window').fontScale = window.previewFontScale ?? 1;
 
 registerRootComponent(() => <App services={services} />);

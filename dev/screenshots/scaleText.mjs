@@ -4,6 +4,7 @@
  */
 export function installTextScaling() {
   const FONT_SCALE = 2;
+  window.previewFontScale = FONT_SCALE;
 
   // react-native-web drops the scaling props, so they are read from the Text or TextInput that rendered `element`.
   function getScale(element) {

@@ -10,7 +10,7 @@ export default function ActionTile({ icon, label, onPress }) {
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={22} />
-      <AppText variant="captionStrong" align="center">
+      <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </Card>

@@ -2,8 +2,8 @@ import { StyleSheet, Text } from 'react-native';
 
 import { toneColors, typography } from '../styles/tokens';
 
-// Large variants scale less than body text, as they do in iOS Dynamic Type.
-const MAX_FONT_SCALES = { display: 1.3, title: 1.5, heading: 1.7 };
+// Large variants scale less than body text, as they do in iOS Dynamic Type. A chip shares its row with a title.
+const MAX_FONT_SCALES = { display: 1.3, title: 1.5, heading: 1.7, chip: 1.5 };
 
 export default function AppText({
   variant = 'body',

@@ -8,7 +8,7 @@ import { layout } from '../styles/tokens';
 export default function CardHourRows({ rows }) {
   return rows.map(({ label, hours }, rowIndex) => (
     <View key={rowIndex} accessible style={layout.spreadRow}>
-      <AppText variant="caption" style={layout.shrink}>
+      <AppText variant="caption" style={layout.fill}>
         {label}
       </AppText>
       <AppText variant="caption" isTabular>

@@ -6,7 +6,7 @@ import { layout } from '../styles/tokens';
 /** A caption above a prominent value. */
 export default function Figure({ label, value, tone, align }) {
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={layout.shrink}>
+    <View accessible aria-label={`${label}: ${value}`} style={[layout.shrink, align === 'right' && { flexGrow: 1 }]}>
       <AppText variant="caption" align={align}>
         {label}
       </AppText>

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 import { layout, spacing } from '../styles/tokens';
+
+const MIN_TEXT_WIDTH = 116;
 
 /**
  * A title and subtitle between optional leading and trailing elements. `badge` moves below the text when the row is
@@ -24,6 +26,7 @@ export default function ListRow({
   style,
   ...props
 }) {
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && { onPress: () => onPress(), shouldScale: false };
   const hasChevron = onPress && !badge && trailing === undefined;
@@ -31,7 +34,7 @@ export default function ListRow({
     <Container style={[styles.row, style]} {...pressProps} {...props}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant={titleVariant} numberOfLines={3}>
             {title}
           </AppText>
@@ -48,5 +51,5 @@ export default function ListRow({
 const styles = StyleSheet.create({
   row: { ...layout.row, minHeight: 56, paddingVertical: spacing.sm },
   content: { ...layout.wrappingSpreadRow, flex: 1, columnGap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 116 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ export default function ProgressSteps({ labels, currentIndex }) {
             tone={stepIndex === currentIndex ? 'accent' : 'subdued'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.25}
             style={styles.label}
           >
             {label}

@@ -14,6 +14,9 @@ import { useSession } from '../../context/SessionContext';
 import { PROFILE_KEY } from '../../stores/queries';
 import { getToneTint, layout, radii, sizes, spacing } from '../../styles/tokens';
 
+// The banner does not scroll, so at full scale it would take a third of the screen.
+const MAX_FONT_SCALE = 1.4;
+
 function describeSyncState({ mutations, isOnline, hasFailedListener, isRetrying }) {
   const refusedCount = mutations.filter(({ status }) => status === 'refused').length;
   const changes = formatCount(mutations.length, 'change');
@@ -58,11 +61,13 @@ export default function SyncBanner({ updatedAt }) {
     <Container aria-live="polite" style={[styles.banner, { backgroundColor: getToneTint(state.tone) }]} {...pressProps}>
       <Icon name={state.icon} tone={state.tone} />
       <View style={layout.fill}>
-        <AppText variant="captionStrong" tone={state.tone}>
+        <AppText variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} tone={state.tone}>
           {state.text}
         </AppText>
         {(!isOnline || hasFailedListener) && (
-          <AppText variant="caption">Updated {formatPastInstant(lastUpdatedAt, currentTime)}</AppText>
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            Updated {formatPastInstant(lastUpdatedAt, currentTime)}
+          </AppText>
         )}
       </View>
       {hasChanges && <Icon name="chevron-forward" tone={state.tone} size={16} />}

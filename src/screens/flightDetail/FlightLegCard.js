@@ -24,12 +24,12 @@ export default function FlightLegCard({ flight, leg, currentTime }) {
       <RouteSummary leg={leg} />
       <PhaseLine flight={flight} leg={leg} currentTime={currentTime} />
       <Divider bold />
-      <View>
-        <View style={layout.wrappingSpreadRow}>
+      <View style={layout.wrappingSpreadRow}>
+        <View style={layout.shrink}>
           <AppText variant="caption">{joinDetails(flight.aircraftType, flight.tailNumber)}</AppText>
-          <AppText variant="caption">{formatTimeDifference(leg)}</AppText>
+          <PreviousValue text={joinDetails(flight.previous.aircraftType, flight.previous.tailNumber)} />
         </View>
-        <PreviousValue text={joinDetails(flight.previous.aircraftType, flight.previous.tailNumber)} />
+        <AppText variant="caption">{formatTimeDifference(leg)}</AppText>
       </View>
     </Card>
   );

@@ -32,7 +32,7 @@ export default function NotificationListScreen({ navigation }) {
             footer={
               <AppText variant="caption">{`Sent ${formatPastInstant(notification.createdAt, currentTime)}`}</AppText>
             }
-            trailing={newIds.includes(notification.id) ? <StatusChip label="New" tone="accent" /> : undefined}
+            badge={newIds.includes(notification.id) && <StatusChip label="New" tone="accent" />}
             onPress={() => openNotification(notification)}
           />
         )}

@@ -1,5 +1,7 @@
 import Button from '../../components/Button';
+import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import RowGroup from '../../components/RowGroup';
 import { usePushPermission } from '../../context/PushPermissionContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToastAction } from '../common/useAction';
@@ -13,9 +15,14 @@ export default function PermissionNotice({ message, shouldShowDenial = false }) 
 
   if (permission === 'undetermined') {
     return (
-      <Notice tone="accent" icon="notifications" message={message}>
-        <Button label="Turn on notifications" variant="outline" onPress={request.runAction} />
-      </Notice>
+      <RowGroup isHighlighted>
+        <ListRow
+          icon="notifications-outline"
+          title="Turn on notifications"
+          subtitle={message}
+          onPress={request.runAction}
+        />
+      </RowGroup>
     );
   }
   return (

@@ -46,7 +46,7 @@ export default function QuoteCard({ quote, request, currentTime, children }) {
         </AppText>
       </View>
       <Divider bold />
-      <View style={layout.spreadRow}>
+      <View style={layout.wrappingSpreadRow}>
         <Figure label="Price" value={formatTripPrice(quote)} />
         {quote.cardHours !== null && (
           <Figure label="From your card" value={formatHours(quote.cardHours)} tone="accent" align="right" />

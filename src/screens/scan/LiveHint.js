@@ -37,7 +37,7 @@ export default function LiveHint({ evaluation: { defects, corners, width, height
       <View style={styles.hint}>
         <View style={styles.advice}>
           <Icon name={defect?.icon ?? 'checkmark-circle'} tone={tone} />
-          <AppText variant="label" style={layout.shrink}>
+          <AppText variant="label" maxFontSizeMultiplier={1.3} style={layout.shrink}>
             {advice}
           </AppText>
         </View>
