@@ -40,6 +40,11 @@ export function createMediaStore(firestore, settings) {
     });
   }
 
+  async function readFile(manifest) {
+    const readChunk = async (reference) => decryptBytes(settings, (await reference.get()).get('bytes'), reference.path);
+    return Buffer.concat(await Promise.all(listChunkReferences(manifest).map(readChunk)));
+  }
+
   async function removeInTransaction(transaction, key) {
     const manifest = await transaction.fetchRecord(getManifestReference(key));
     if (manifest) {
@@ -49,6 +54,8 @@ export function createMediaStore(firestore, settings) {
 
   return {
     requireManifest,
+    readFile,
+    get: async (key) => readFile(await requireManifest(key)),
     removeInTransaction,
     remove: (key) => runTransaction(firestore, (transaction) => removeInTransaction(transaction, key)),
 
@@ -73,12 +80,6 @@ export function createMediaStore(firestore, settings) {
         throw createRefusal('file-exists', `File ${key} exists with different content`);
       }
       return manifest;
-    },
-
-    async get(key) {
-      const readChunk = async (reference) =>
-        decryptBytes(settings, (await reference.get()).get('bytes'), reference.path);
-      return Buffer.concat(await Promise.all(listChunkReferences(await requireManifest(key)).map(readChunk)));
     },
   };
 }

@@ -4,14 +4,14 @@ import { addDocument } from './documentRecords.js';
 import { createRefusal } from '../core/errors.js';
 import { runTransaction } from '../core/transaction.js';
 
-async function countPages(mediaStore, { key, contentType }) {
-  if (contentType !== PDF_CONTENT_TYPE) {
+async function countPages(mediaStore, manifest) {
+  if (manifest.contentType !== PDF_CONTENT_TYPE) {
     return 1;
   }
   const { countPdfPages } = await import('../pdf/countPdfPages.js');
-  const pageCount = await countPdfPages(await mediaStore.get(key));
+  const pageCount = await countPdfPages(await mediaStore.readFile(manifest));
   if (pageCount === null) {
-    throw createRefusal('file-unreadable', `File ${key} cannot be parsed as a PDF`);
+    throw createRefusal('file-unreadable', `File ${manifest.key} cannot be parsed as a PDF`);
   }
   return pageCount;
 }
