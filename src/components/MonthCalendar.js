@@ -1,13 +1,13 @@
-import { formatFullDate, formatMonthAndYear } from '@aurelane/domain/dateFormat';
+import { formatMonthAndYear } from '@aurelane/domain/dateFormat';
 import { addLocalMonths } from '@aurelane/domain/localTime';
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import AppText from './AppText';
+import CalendarDay from './CalendarDay';
 import IconButton from './IconButton';
-import Touchable from './Touchable';
-import { colors, layout, radii, sizes } from '../styles/tokens';
+import { layout } from '../styles/tokens';
 
 const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -17,29 +17,14 @@ const DayContext = createContext(null);
 
 function Day({ date: { dateString, day } }) {
   const { today, getDayAppearance, onSelectDate } = use(DayContext);
-  const {
-    tone = 'default',
-    backgroundColor,
-    pattern,
-    description,
-    isSelected,
-    isDisabled,
-  } = getDayAppearance(dateString);
   return (
-    <Touchable
-      aria-label={[formatFullDate(dateString), description].filter(Boolean).join(', ')}
-      aria-selected={isSelected}
-      disabled={isDisabled}
-      onPress={() => onSelectDate(dateString)}
-      style={[styles.day, isDisabled && styles.disabled]}
-    >
-      <View style={[styles.dayFace, { backgroundColor }, dateString === today && styles.today]}>
-        {pattern}
-        <AppText variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.4} style={styles.dayNumber}>
-          {day}
-        </AppText>
-      </View>
-    </Touchable>
+    <CalendarDay
+      {...getDayAppearance(dateString)}
+      localDate={dateString}
+      dayNumber={day}
+      isToday={dateString === today}
+      onSelect={onSelectDate}
+    />
   );
 }
 
@@ -98,9 +83,4 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -12 },
   weekdays: { flexDirection: 'row' },
   calendar: { paddingLeft: 0, paddingRight: 0 },
-  day: { alignSelf: 'stretch', height: sizes.touchTarget, paddingHorizontal: 2, paddingVertical: 5 },
-  dayFace: { ...layout.centered, flex: 1, borderRadius: radii.tile, overflow: 'hidden' },
-  dayNumber: { fontSize: 14 },
-  today: { borderWidth: 1, borderColor: colors.text },
-  disabled: { opacity: 0.3 },
 });
