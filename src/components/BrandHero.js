@@ -5,9 +5,9 @@ import Svg, { Circle, Defs, RadialGradient, Rect, Stop } from 'react-native-svg'
 
 import AppText from './AppText';
 import BrandMark from './BrandMark';
+import { useIsShortWindow } from './useIsShortWindow';
 import { colors, layout, spacing } from '../styles/tokens';
 
-const SHORT_WINDOW_HEIGHT = 700;
 const HORIZON_HEIGHT = 36;
 const GLOW_HEIGHT = 44;
 
@@ -15,7 +15,7 @@ const GLOW_HEIGHT = 44;
 export default function BrandHero() {
   const gradientId = useId();
   const { width, height: windowHeight } = useWindowDimensions();
-  const isShort = windowHeight < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
   const height = windowHeight * (isShort ? 0.38 : 0.48);
   const earthRadius = width * 1.55;
   const center = { cx: width / 2, cy: height - HORIZON_HEIGHT + earthRadius };

@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from './AppText';
 import IconButton from './IconButton';
+import TextButton from './TextButton';
+import { useIsShortWindow } from './useIsShortWindow';
 import { colors, layout, radii, spacing } from '../styles/tokens';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -28,19 +30,21 @@ function Backdrop(backdropProps) {
 /**
  * A bottom sheet that is open while it is mounted. It fits its content unless `isFullHeight` is set, in which case
  * `pinnedContent` and the title stay above the scrolling `children`. Turn `isContentDraggable` off for content that
- * has vertical gestures of its own.
+ * has vertical gestures of its own. `closeLabel` replaces the close icon where closing keeps the user's choices.
  */
 export default function Sheet({
   title,
   message,
   onOpened,
   onClose,
+  closeLabel,
   isFullHeight = false,
   isContentDraggable = true,
   pinnedContent,
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const navigation = use(NavigationContext);
 
   // A sheet is drawn above every screen, so it closes when a link or notification covers its own.
@@ -67,7 +71,18 @@ export default function Sheet({
         <AppText role="heading" variant="title" numberOfLines={3} style={layout.fill}>
           {title}
         </AppText>
-        <IconButton icon="close" label="Close" variant="plain" tone="subdued" onPress={onClose} style={styles.close} />
+        {closeLabel ? (
+          <TextButton label={closeLabel} onPress={onClose} />
+        ) : (
+          <IconButton
+            icon="close"
+            label="Close"
+            variant="plain"
+            tone="subdued"
+            onPress={onClose}
+            style={styles.close}
+          />
+        )}
       </View>
       {Boolean(message) && <AppText tone="subdued">{message}</AppText>}
     </View>
@@ -91,7 +106,7 @@ export default function Sheet({
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           keyboardBehavior={isFullHeight ? 'extend' : 'interactive'}
           keyboardBlurBehavior="restore"
-          topInset={insets.top + TOP_GAP}
+          topInset={insets.top + (isShortWindow ? 0 : TOP_GAP)}
           onChange={(snapIndex) => snapIndex === 0 && onOpened?.()}
           onClose={onClose}
           backdropComponent={Backdrop}

@@ -2,7 +2,6 @@ import { filterByText } from '@aurelane/domain/text';
 import { useState } from 'react';
 
 import PassengerRow from './PassengerRow';
-import Button from '../../components/Button';
 import Footnote from '../../components/Footnote';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -20,6 +19,7 @@ export default function PassengerPickerSheet({ passengers, selectedIds, maxCount
     <SearchSheet
       title="Who is flying?"
       searchLabel="Search passengers"
+      closeLabel="Done"
       shouldFocus={false}
       onChangeQuery={setQuery}
       onClose={onClose}
@@ -45,7 +45,6 @@ export default function PassengerPickerSheet({ passengers, selectedIds, maxCount
       {matches.length > MAX_ROW_COUNT && (
         <Footnote>Search to find the other {matches.length - MAX_ROW_COUNT}.</Footnote>
       )}
-      <Button label="Done" onPress={onClose} />
     </SearchSheet>
   );
 }

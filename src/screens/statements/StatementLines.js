@@ -1,7 +1,7 @@
 import { formatShortDate } from '@aurelane/domain/dateFormat';
 import { formatNumber, joinDetails } from '@aurelane/domain/text';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import StatementAmount from './StatementAmount';
 import StatementLineSheet from './StatementLineSheet';
@@ -12,6 +12,8 @@ import ListRow from '../../components/ListRow';
 import TextButton from '../../components/TextButton';
 import { sizes, spacing } from '../../styles/tokens';
 import RecordList from '../common/RecordList';
+
+const MIN_INDENTED_WIDTH = 360;
 
 const CATEGORY_ICONS = [
   [/crew|pilot|salar/i, 'people-outline'],
@@ -29,6 +31,8 @@ function getCategoryIcon(category) {
 
 export default function StatementLines({ statement, result, query, ...listProps }) {
   const { currency } = statement;
+  const { width, fontScale } = useWindowDimensions();
+  const indentStyle = width / fontScale >= MIN_INDENTED_WIDTH && { marginLeft: sizes.tile + spacing.sm };
   const [shownCounts, setShownCounts] = useState(() => new Map());
   const [openLine, setOpenLine] = useState(null);
   const rows = useMemo(
@@ -43,7 +47,7 @@ export default function StatementLines({ statement, result, query, ...listProps 
         <TextButton
           label={`Show ${formatNumber(hiddenCount)} more`}
           onPress={() => showLines(category, Infinity)}
-          style={styles.indented}
+          style={indentStyle}
         />
       );
     }
@@ -55,7 +59,7 @@ export default function StatementLines({ statement, result, query, ...listProps 
           subtitle={joinDetails(line.date && formatShortDate(line.date), line.vendor)}
           badge={<StatementAmount amountCents={line.amountCents} currency={currency} variant="body" />}
           onPress={() => setOpenLine(line)}
-          style={styles.indented}
+          style={indentStyle}
         />
       );
     }
@@ -91,7 +95,3 @@ export default function StatementLines({ statement, result, query, ...listProps 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  indented: { marginLeft: sizes.tile + spacing.sm },
-});
