@@ -68,8 +68,8 @@ export function createDatabaseService({ firestore }) {
     /** The server sets the field `timeFieldName` to its own time. */
     createRecord(path, fields, timeFieldName) {
       pendingCreatePaths.add(path);
-      const write = (reference) => setDoc(reference, { ...fields, [timeFieldName]: serverTimestamp() });
-      return writeOnce(path, write, (record) => record !== null).finally(() => pendingCreatePaths.delete(path));
+      const setFields = (reference) => setDoc(reference, { ...fields, [timeFieldName]: serverTimestamp() });
+      return writeOnce(path, setFields, (record) => record !== null).finally(() => pendingCreatePaths.delete(path));
     },
 
     updateRecord: (path, fields) =>

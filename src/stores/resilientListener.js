@@ -6,7 +6,7 @@ export function subscribeWithRetry(database, query, { onRecords, onDisconnect, o
   let retryTimer;
   let unsubscribe;
 
-  function subscribe() {
+  function startListener() {
     unsubscribe = database.subscribeToQuery(query, {
       onDisconnect,
       onRecords(records) {
@@ -15,13 +15,13 @@ export function subscribeWithRetry(database, query, { onRecords, onDisconnect, o
       },
       onError(error) {
         failureCount += 1;
-        retryTimer = setTimeout(subscribe, getBackoffDelay(failureCount));
+        retryTimer = setTimeout(startListener, getBackoffDelay(failureCount));
         onError(error);
       },
     });
   }
 
-  subscribe();
+  startListener();
   return () => {
     clearTimeout(retryTimer);
     unsubscribe();

@@ -145,10 +145,10 @@ describe('adjustCardHours', () => {
 });
 
 describe('any sequence of card operations', () => {
-  const tenthHours = (min, max) => fc.integer({ min, max }).map((tenths) => tenths / 10);
+  const createHoursArbitrary = (min, max) => fc.integer({ min, max }).map((tenths) => tenths / 10);
   const stepArbitrary = fc.oneof(
-    { weight: 4, arbitrary: fc.tuple(fc.constant('acceptTrip'), tenthHours(5, 60)) },
-    { weight: 2, arbitrary: fc.tuple(fc.constant('adjustHours'), tenthHours(-80, 40)) },
+    { weight: 4, arbitrary: fc.tuple(fc.constant('acceptTrip'), createHoursArbitrary(5, 60)) },
+    { weight: 2, arbitrary: fc.tuple(fc.constant('adjustHours'), createHoursArbitrary(-80, 40)) },
     { weight: 4, arbitrary: fc.tuple(fc.constantFrom('completeTrip', 'completeTrip', 'cancelTrip', 'cancelRequest')) },
     { weight: 2, arbitrary: fc.tuple(fc.constantFrom('renewCard', 'expireCard')) },
   );
@@ -156,15 +156,15 @@ describe('any sequence of card operations', () => {
   function createSteps(member, staff, openTrips) {
     const { userId } = member;
     let currentTime = Date.now();
-    const invoke = (name, caller, input) => invokeAt(currentTime, name, caller, input);
+    const invokeStep = (name, caller, input) => invokeAt(currentTime, name, caller, input);
 
     async function closeFlight(name, input) {
       const { requestId } = openTrips.shift() ?? { requestId: 'none' };
-      await invoke('confirmFlight', staff, { userId, requestId, tailNumber: 'N731AL' });
+      await invokeStep('confirmFlight', staff, { userId, requestId, tailNumber: 'N731AL' });
       if (name === 'completeFlight') {
         currentTime = Math.max(currentTime, (await fetchUserRecord(member, 'flights', requestId)).arriveAt);
       }
-      await invoke(name, staff, { userId, flightId: requestId, ...input });
+      await invokeStep(name, staff, { userId, flightId: requestId, ...input });
     }
 
     return {
@@ -173,20 +173,20 @@ describe('any sequence of card operations', () => {
         const { requestId, legs, paxCount } = buildRequestInput({
           legs: [{ fromIdent: 'KTEB', toIdent: 'KASE', departLocalTime }],
         });
-        await invoke('submitFlightRequest', member, { requestId, legs, paxCount });
-        const { quoteId } = await invoke(
+        await invokeStep('submitFlightRequest', member, { requestId, legs, paxCount });
+        const { quoteId } = await invokeStep(
           'issueQuote',
           staff,
           buildQuoteInput({ userId, id: requestId, legs }, { cardHours, expiresAt: currentTime + HOUR_MS }),
         );
-        await invoke('acceptQuote', member, { quoteId });
+        await invokeStep('acceptQuote', member, { quoteId });
         openTrips.push({ requestId, cardHours });
       },
-      cancelRequest: () => invoke('cancelFlightRequest', member, openTrips.pop() ?? { requestId: 'none' }),
+      cancelRequest: () => invokeStep('cancelFlightRequest', member, openTrips.pop() ?? { requestId: 'none' }),
       cancelTrip: () => closeFlight('cancelFlight', { reason: 'Weather' }),
       completeTrip: () => closeFlight('completeFlight', { actualMinutes: [100] }),
       adjustHours: (hours) =>
-        invoke('adjustCardHours', staff, { userId, entryId: randomUUID(), hours, reason: 'Correction' }),
+        invokeStep('adjustCardHours', staff, { userId, entryId: randomUUID(), hours, reason: 'Correction' }),
       renewCard: () => createCard(member, { hours: 10, instant: currentTime }),
       async expireCard() {
         currentTime = Math.max(currentTime, (await fetchActiveCard(member)).expiresAt);

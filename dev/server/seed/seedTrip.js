@@ -14,8 +14,11 @@ const { staff } = TEST_ACCOUNTS.accounts;
 
 export const SEED_PLAN_TERMS = { taxiMinutes: 12, dailyMinimumMinutes: 90 };
 
+// Read once, so that dates stay consistent in a process that runs across midnight.
+const START_DATE = convertInstantToLocalDate(Date.now(), 'America/New_York');
+
 export function getRelativeDate(dayOffset) {
-  return addLocalDays(convertInstantToLocalDate(Date.now(), 'America/New_York'), dayOffset);
+  return addLocalDays(START_DATE, dayOffset);
 }
 
 /** Builds a leg input that departs `dayOffset` days from today, at `timeOfDay` at its origin. */
