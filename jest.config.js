@@ -1,7 +1,3 @@
-const { availableParallelism } = require('node:os');
-
-const MAX_WORKER_COUNT = 4;
-
 // Without this, Expo replaces `fetch` with a stub, and the app cannot reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -40,8 +36,8 @@ const serverProject = {
 
 module.exports = {
   projects: [serverProject, createPhoneProject('ios'), createPhoneProject('android')],
-  // Each worker has its own emulators. Tests often wait for them, so there is one more worker than cores.
-  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
+  // `npm test` starts one backend for each worker.
+  maxWorkers: Number(process.env.BACKEND_COUNT ?? 1),
   forceExit: true,
   testTimeout: 120_000,
   workerIdleMemoryLimit: '2500MB',
