@@ -1,4 +1,5 @@
 const widgetPlugins = require('./src/widgets/widgetPlugins.config');
+const withLauncherImageProvider = require('./src/widgets/withLauncherImageProvider.config');
 const withWidgetPrivacyManifest = require('./src/widgets/withWidgetPrivacyManifest.config');
 
 const BACKGROUND_COLOR = '#0A0A0F';
@@ -126,6 +127,7 @@ module.exports = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT_COLOR, defaultChannel: 'default' }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: PURPOSES.faceId }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR }],
+    withLauncherImageProvider,
     withWidgetPrivacyManifest,
     ...widgetPlugins,
   ],

@@ -48,6 +48,22 @@ describe('the Android configuration', () => {
     ]);
   });
 
+  it('replaces the widget library’s open image provider', () => {
+    const libraryManifest = readFileSync(
+      'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml',
+      'utf8',
+    );
+    const [, className, authoritySuffix] = libraryManifest.match(/name="(.*)"\s+android:authorities=".*\}(.*)"/);
+
+    expect(application.provider.map(({ $ }) => $)).toMatchObject([
+      { 'android:name': `com.reactnativeandroidwidget${className}`, 'tools:node': 'remove' },
+      {
+        'android:name': 'com.aurelane.widgets.LauncherImageProvider',
+        'android:authorities': config.android.package + authoritySuffix,
+      },
+    ]);
+  });
+
   it('disables backup', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
@@ -111,18 +127,24 @@ describe('the iOS configuration', () => {
   });
 });
 
-describe('the generated Xcode project', () => {
+describe('the generated native projects', () => {
   let projectDirectory;
 
-  // Introspection skips the Xcode project, so a prebuild writes one outside the repository.
+  // Introspection skips the project files, so a prebuild writes them outside the repository.
   beforeAll(() => {
     projectDirectory = mkdtempSync(join(tmpdir(), 'aurelane-prebuild-'));
     ['app.config.js', 'package.json'].forEach((name) => cpSync(name, join(projectDirectory, name)));
     ['assets', 'node_modules', 'src'].forEach((name) => symlinkSync(resolve(name), join(projectDirectory, name)));
-    runExpo('prebuild', projectDirectory, '--platform', 'ios', '--no-install');
+    runExpo('prebuild', projectDirectory, '--no-install');
   });
 
   afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+  it('includes the source of the widget image provider', () => {
+    const sourcePath = 'android/app/src/main/java/com/aurelane/widgets/LauncherImageProvider.java';
+
+    expect(readFileSync(join(projectDirectory, sourcePath), 'utf8')).toMatch(/^package com\.aurelane\.widgets;/);
+  });
 
   it.each(['Aurelane', 'ExpoWidgetsTarget'])('bundles the privacy manifest with the %s target', (targetName) => {
     const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
