@@ -13,7 +13,7 @@ export default function ValueRow({ label, value, tone, variant = 'label' }) {
       <AppText tone="subdued" style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
         {label}
       </AppText>
-      <AppText variant={variant} tone={tone} isTabular style={layout.shrink}>
+      <AppText variant={variant} tone={tone} isTabular style={styles.value}>
         {value}
       </AppText>
     </View>
@@ -22,4 +22,5 @@ export default function ValueRow({ label, value, tone, variant = 'label' }) {
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -64,7 +64,7 @@ async function createStatement(dependencies, reference, input) {
     const pdfKey = attachPdf({
       id: buildDocumentId('statement', reference.id),
       kind: 'statement',
-      title: `Statement, ${formatTitle(statement)}`,
+      title: formatTitle(statement),
     });
     transaction.setRecord(reference, { ...statement, pdfKey, replacedStatementId: replacedStatement?.id ?? null });
     lines.forEach((line, index) =>

@@ -18,6 +18,7 @@ export default function DocumentRow({ document }) {
       icon={KIND_ICONS[document.kind]}
       title={document.title}
       subtitle={joinDetails(
+        document.kind === 'statement' && 'Statement',
         formatFullDate(convertInstantToDeviceTime(document.createdAt)),
         formatCount(document.pages, 'page'),
       )}
